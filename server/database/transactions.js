@@ -1,0 +1,26 @@
+const DEADLOCK_DETECTED = '40P01';
+const MAX_ATTEMPTS = 3;
+
+async function commitWork(context, work, attempt = 1) {
+  const effects = [];
+  try {
+    const result = await context.sequelize.transaction((transaction) =>
+      work({ ...context, transaction, runAfterCommit: (effect) => effects.push(effect) }),
+    );
+    return { result, effects };
+  } catch (error) {
+    if (error.parent?.code !== DEADLOCK_DETECTED || attempt === MAX_ATTEMPTS) throw error;
+    return commitWork(context, work, attempt + 1);
+  }
+}
+
+/**
+ * Calls `work(tx)`, where `tx` is the context plus `transaction` and `runAfterCommit`. A deadlock
+ * repeats `work`, so socket events and provider calls belong in `runAfterCommit`. Sequelize's own
+ * afterCommit hook is unsuitable: it also fires when COMMIT fails.
+ */
+export async function runTransaction(context, work) {
+  const { result, effects } = await commitWork(context, work);
+  for (const effect of effects) await effect(context);
+  return result;
+}

@@ -1,0 +1,13 @@
+-- The layout that @socket.io/postgres-adapter requires for events too large for NOTIFY.
+CREATE UNLOGGED TABLE socket_io_attachments (
+  id bigserial UNIQUE,
+  created_at timestamptz DEFAULT now(),
+  payload bytea
+);
+
+-- The layout that rate-limiter-flexible requires.
+CREATE TABLE rate_limits (
+  key varchar(255) PRIMARY KEY,
+  points integer NOT NULL DEFAULT 0,
+  expire bigint
+);

@@ -1,0 +1,33 @@
+import { ConflictError, UnauthenticatedError } from '../../errors.js';
+
+/** The user with their `notaryProfile`, which is null for a client. */
+export const findUser = ({ models, transaction }, userId) =>
+  models.User.findByPk(userId, { include: 'notaryProfile', transaction });
+
+/** The row lock that serializes a user's bookings, profile changes, suspension and deletion. */
+export async function lockUser(tx, userId) {
+  const { models, transaction } = tx;
+  await models.User.findByPk(userId, {
+    attributes: ['id'],
+    transaction,
+    lock: transaction.LOCK.NO_KEY_UPDATE,
+  });
+  // Read after the lock: a join in the locking query would return the profile from before the wait.
+  return findUser(tx, userId);
+}
+
+/** Like lockUser, for the signed-in user, whose account may have closed since authentication. */
+export async function lockOwnAccount(tx, user) {
+  const account = await lockUser(tx, user.id);
+  if (account.deletedAt || account.suspendedAt) throw new UnauthenticatedError();
+  return account;
+}
+
+export class InactiveAccountError extends ConflictError {
+  constructor() {
+    super(
+      'deletion_requested',
+      "You've asked us to delete your data, so you can't take on new jobs.",
+    );
+  }
+}

@@ -1,0 +1,37 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, open, rename, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+
+export const PHOTOS_DIRECTORY = 'photos';
+export const DOCUMENTS_DIRECTORY = 'documents';
+
+async function flushToDisk(path) {
+  const handle = await open(path, 'r+');
+  try {
+    await handle.sync();
+    return (await handle.stat()).size;
+  } finally {
+    await handle.close();
+  }
+}
+
+/** A stored file's `filePath` is relative to `rootDirectory` and never derived from user input. */
+export async function createFileStorage(rootDirectory) {
+  const resolvePath = (filePath) => join(rootDirectory, filePath);
+  for (const directory of ['incoming', PHOTOS_DIRECTORY, DOCUMENTS_DIRECTORY]) {
+    await mkdir(resolvePath(directory), { recursive: true, mode: 0o700 });
+  }
+
+  return {
+    rootDirectory,
+    incomingDirectory: resolvePath('incoming'),
+    async saveFile(sourcePath, directory) {
+      const filePath = `${directory}/${randomUUID()}`;
+      const sizeBytes = await flushToDisk(sourcePath);
+      await rename(sourcePath, resolvePath(filePath));
+      return { filePath, sizeBytes };
+    },
+    removeFiles: (filePaths) =>
+      Promise.all(filePaths.map((filePath) => rm(resolvePath(filePath), { force: true }))),
+  };
+}

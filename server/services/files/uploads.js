@@ -1,0 +1,75 @@
+import { rename, rm } from 'node:fs/promises';
+import { FILE_MIME_TYPES } from '@embossa/domain/catalog.js';
+import { fileTypeFromFile } from 'file-type';
+import sharp from 'sharp';
+import { runTransaction } from '../../database/transactions.js';
+import { ApiError, FieldError } from '../../errors.js';
+import { removeIfUnreferenced } from './cleanup.js';
+import { DOCUMENTS_DIRECTORY, PHOTOS_DIRECTORY } from './storage.js';
+
+const PHOTO_SIZE_PIXELS = 512;
+const IMAGE_MAX_MEGAPIXELS = 110;
+
+// Each upload is processed once, so libvips's cache would only hold memory and file handles.
+sharp.cache(false);
+
+const DOCUMENT_RULES = {
+  directory: DOCUMENTS_DIRECTORY,
+  mimeTypes: FILE_MIME_TYPES,
+  wrongTypeMessage: "That file isn't a PDF, JPEG or PNG.",
+  transformImage: (image) => image,
+};
+
+const PHOTO_RULES = {
+  directory: PHOTOS_DIRECTORY,
+  mimeTypes: ['image/jpeg', 'image/png'],
+  wrongTypeMessage: "That file isn't a JPEG or PNG.",
+  transformImage: (image) =>
+    image.resize(PHOTO_SIZE_PIXELS, PHOTO_SIZE_PIXELS).flatten({ background: 'white' }).jpeg(),
+};
+
+async function detectMimeType(upload, { mimeTypes, wrongTypeMessage }) {
+  if (upload.size === 0) throw new FieldError('file', 'That file is empty.');
+  const mime = (await fileTypeFromFile(upload.path))?.mime;
+  if (!mimeTypes.includes(mime)) throw new ApiError(415, 'wrong_file_type', wrongTypeMessage);
+  return mime;
+}
+
+// Re-encoding applies the EXIF orientation and drops all metadata.
+async function sanitizeImage(path, { transformImage }) {
+  const outputPath = `${path}-sanitized`;
+  try {
+    await transformImage(
+      sharp(path, {
+        autoOrient: true,
+        failOn: 'error',
+        limitInputPixels: IMAGE_MAX_MEGAPIXELS * 1e6,
+      }),
+    ).toFile(outputPath);
+  } catch {
+    await rm(outputPath, { force: true });
+    throw new FieldError(
+      'file',
+      `That image is damaged, or has over ${IMAGE_MAX_MEGAPIXELS} megapixels.`,
+    );
+  }
+  await rename(outputPath, path);
+}
+
+const createUploadStore = (rules) => async (context, upload, saveRow) => {
+  const mime = await detectMimeType(upload, rules);
+  if (mime.startsWith('image/')) await sanitizeImage(upload.path, rules);
+  const stored = await context.storage.saveFile(upload.path, rules.directory);
+  try {
+    return await runTransaction(context, (tx) => saveRow(tx, { ...stored, mime }));
+  } finally {
+    await removeIfUnreferenced(context, stored.filePath);
+  }
+};
+
+/**
+ * Both take `(context, upload, saveRow)`. They validate and store the upload, then call
+ * `saveRow(tx, { filePath, sizeBytes, mime })`. The file stays only if a row now refers to it.
+ */
+export const storeDocument = createUploadStore(DOCUMENT_RULES);
+export const storePhoto = createUploadStore(PHOTO_RULES);

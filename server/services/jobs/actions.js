@@ -1,0 +1,85 @@
+import { ENDED_STATUSES } from '@embossa/domain/catalog.js';
+import { getNextReminderTime } from '@embossa/domain/deadlines.js';
+import {
+  findActionRefusal,
+  getViewerRole,
+  isActionAllowed,
+  JOB_ACTIONS,
+} from '@embossa/domain/lifecycle.js';
+import { runTransaction } from '../../database/transactions.js';
+import { ConflictError, ForbiddenError, NotFoundError } from '../../errors.js';
+import { notifyParties } from '../notifications/parties.js';
+
+export const SYSTEM = { id: null, role: 'system' };
+export const OPERATOR = { id: null, role: 'operator' };
+
+const SCHEDULE_FIELDS = ['status', 'appointmentAt', 'windowStart', 'windowEnd'];
+
+export const getOtherPartyId = (job, user) =>
+  user.id === job.clientId ? job.notaryId : job.clientId;
+
+/** Matches the jobs on which `user` is the client or the accepted notary. */
+export const buildPartyFilter = (user) =>
+  user.role === 'client' ? { clientId: user.id } : { notaryId: user.id };
+
+/** This row lock also guards the job's offers, payments, documents and chat. */
+export async function lockJob({ models, transaction }, jobId) {
+  const job = await models.Job.findByPk(jobId, {
+    transaction,
+    lock: transaction.LOCK.NO_KEY_UPDATE,
+  });
+  if (!job) throw new NotFoundError('job');
+  return job;
+}
+
+/** Locks in id order, so that two callers can't deadlock on each other. */
+export const lockJobs = ({ models, transaction }, where) =>
+  models.Job.findAll({ where, order: ['id'], transaction, lock: transaction.LOCK.NO_KEY_UPDATE });
+
+export const canTakeAction = ({ clock }, job, actor, action) =>
+  isActionAllowed(job, getViewerRole(job, actor), action, clock.now());
+
+export function assertActionAllowed({ clock }, job, actor, action) {
+  const refusal = findActionRefusal(job, getViewerRole(job, actor), action, clock.now());
+  if (refusal?.code === 'forbidden') throw new ForbiddenError(refusal.message);
+  if (refusal) throw new ConflictError(refusal.code, refusal.message);
+}
+
+/** Locks the job, checks `action` against the lifecycle table, and calls `work(tx, job)`. */
+export const runJobAction = (context, actor, jobId, action, work) =>
+  runTransaction(context, async (tx) => {
+    const job = await lockJob(tx, jobId);
+    assertActionAllowed(tx, job, actor, action);
+    return work(tx, job);
+  });
+
+export function emitJobChange(tx, job) {
+  const partyIds = [job.clientId, job.notaryId].filter(Boolean);
+  const payload = { jobId: job.id, status: job.status };
+  tx.runAfterCommit(({ realtime }) => realtime.emitToUsers(partyIds, 'job:status', payload));
+}
+
+/**
+ * The only way a job changes status. Applies `changes` and the transition of `action` to the locked
+ * `job`, stores the timeline event with its `data` and `note`, and tells the parties.
+ */
+export async function applyAction(tx, job, actor, action, { changes, data = {}, note } = {}) {
+  const { clock, models, transaction } = tx;
+  const { to: status, event: type } = JOB_ACTIONS[action];
+  const now = clock.now();
+
+  job.set({ ...changes });
+  if (status) job.set({ status, proposedAppointmentAt: null, proposedBy: null });
+  if (ENDED_STATUSES.includes(status)) job.endedAt ??= now;
+  if (SCHEDULE_FIELDS.some((field) => job.changed(field)))
+    job.nextReminderAt = getNextReminderTime(job, now);
+  await job.save({ transaction });
+
+  const createdAt = ENDED_STATUSES.includes(status) ? job.endedAt : now;
+  await models.JobEvent.create(
+    { jobId: job.id, type, actorId: actor.id, actorRole: actor.role, data, note, createdAt },
+    { transaction },
+  );
+  emitJobChange(tx, job);
+  await notifyParties(tx, job, { type, actor, data });
+}

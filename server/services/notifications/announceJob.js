@@ -1,0 +1,41 @@
+import { formatDistance } from '@embossa/domain/distance.js';
+import { getEffectiveStatus } from '@embossa/domain/lifecycle.js';
+import { formatLocality } from '@embossa/domain/text.js';
+import { formatDateTime } from '@embossa/domain/timeFormat.js';
+import { runTransaction } from '../../database/transactions.js';
+import { emitJobChange, lockJob } from '../jobs/actions.js';
+import { listServingNotaries } from '../notaries/coverage.js';
+import { createNotifications } from './create.js';
+
+/** Notifies each notary who serves the job's location. A repeat skips those already notified. */
+export const announceJob = (context, { jobId }) =>
+  runTransaction(context, async (tx) => {
+    const { clock, models, transaction } = tx;
+    const job = await lockJob(tx, jobId);
+    if (getEffectiveStatus(job, clock.now()) !== 'open') return;
+
+    const earlier = await models.Notification.findAll({
+      attributes: ['userId'],
+      where: { jobId, type: 'new_job' },
+      raw: true,
+      transaction,
+    });
+    const notifiedIds = new Set(earlier.map(({ userId }) => userId));
+    const notaries = await listServingNotaries(context, job);
+    const body = `${job.documentType} in ${formatLocality(job)}, from ${formatDateTime(job.windowStart, job.timeZone)}.`;
+    await createNotifications(
+      tx,
+      notaries
+        .filter(({ id }) => !notifiedIds.has(id))
+        .map((notary) => ({
+          userId: notary.id,
+          jobId,
+          type: 'new_job',
+          title: `New job ${formatDistance(notary, job)} away`,
+          body,
+          isUrgent: true,
+        })),
+    );
+    await job.update({ notifiedNotaryCount: notaries.length }, { transaction });
+    emitJobChange(tx, job);
+  });

@@ -1,0 +1,35 @@
+import { calculateTotalCents } from '@embossa/domain/money.js';
+import { Op } from 'sequelize';
+import { applyAction, OPERATOR, runJobAction } from '../jobs/actions.js';
+import { notifyOperator } from '../queue.js';
+import { abandonAttempt } from './failures.js';
+import { requestSettlement } from './settlementRequests.js';
+
+export const disputeJob = (context, user, jobId, { reason }) =>
+  runJobAction(context, user, jobId, 'dispute', async (tx, job) => {
+    await applyAction(tx, job, user, 'dispute', {
+      changes: { disputeStatus: 'open' },
+      note: reason,
+    });
+    await notifyOperator(tx, 'A client disputed a job', `job ${jobId}`);
+  });
+
+/** `disputeStatus` is "refunded" to give everything back, or "rejected" to let the charge stand. */
+export const resolveDispute = (context, jobId, disputeStatus) =>
+  runJobAction(context, OPERATOR, jobId, 'resolveDispute', async (tx, job) => {
+    const { clock, models, transaction } = tx;
+    const isRefunded = disputeStatus === 'refunded';
+    const refundedCents = isRefunded && !job.isPaymentDue ? calculateTotalCents(job.priceCents) : 0;
+    await applyAction(tx, job, OPERATOR, 'resolveDispute', {
+      changes: { disputeStatus, isPaymentDue: job.isPaymentDue && !isRefunded },
+      data: { disputeStatus, refundedCents },
+    });
+    await models.Chat.update(
+      { purgeAt: clock.now() },
+      { where: { jobId, purgeAt: { [Op.ne]: null } }, transaction },
+    );
+    if (!isRefunded) return;
+    await models.Payout.destroy({ where: { jobId, status: 'pending' }, transaction });
+    await abandonAttempt(tx, { jobId }, 'unavailable');
+    await requestSettlement(tx, job, { refundedCents });
+  });

@@ -1,0 +1,47 @@
+import { getPartyCancelReason } from '@embossa/domain/cancellations.js';
+import { BOOKED_STATUSES } from '@embossa/domain/catalog.js';
+import { runTransaction } from '../../database/transactions.js';
+import { FieldError, NotFoundError } from '../../errors.js';
+import { lockJobs } from '../jobs/actions.js';
+import { applyCancellation } from '../jobs/cancel.js';
+import { declineOffersOnOpenJob } from '../offers/decline.js';
+import { notifyOperator } from '../queue.js';
+
+async function cancelJobOnBlock(tx, job, user) {
+  if (job.status === 'in_progress')
+    await notifyOperator(tx, 'A signing in progress was ended by a block', `job ${job.id}`);
+  const cancelReason = getPartyCancelReason(job, user.role, tx.clock.now());
+  await applyCancellation(tx, job, user, 'cancelOnBlock', { cancelReason });
+}
+
+export const blockUser = (context, user, { userId: blockedId, cancelBookedJobs }) =>
+  runTransaction(context, async (tx) => {
+    const { clock, models, transaction } = tx;
+    if (blockedId === user.id) throw new FieldError('userId', "You can't block yourself.");
+    if (!(await models.User.count({ where: { id: blockedId, deletedAt: null }, transaction })))
+      throw new NotFoundError('person');
+    await models.Block.bulkCreate([{ blockerId: user.id, blockedId, createdAt: clock.now() }], {
+      ignoreDuplicates: true,
+      transaction,
+    });
+
+    const [clientId, notaryId] =
+      user.role === 'client' ? [user.id, blockedId] : [blockedId, user.id];
+    for (const job of await lockJobs(tx, { clientId, status: ['open', ...BOOKED_STATUSES] })) {
+      if (job.status === 'open') await declineOffersOnOpenJob(tx, job, 'unavailable', { notaryId });
+      else if (cancelBookedJobs && job.notaryId === notaryId) await cancelJobOnBlock(tx, job, user);
+    }
+  });
+
+export async function unblockUser({ models }, user, blockedId) {
+  await models.Block.destroy({ where: { blockerId: user.id, blockedId } });
+}
+
+export async function listBlockedUsers({ models }, user) {
+  const blocks = await models.Block.findAll({
+    where: { blockerId: user.id },
+    include: 'blocked',
+    order: [['createdAt', 'DESC']],
+  });
+  return blocks.map(({ blocked }) => blocked);
+}

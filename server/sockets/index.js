@@ -1,0 +1,94 @@
+import { UnauthenticatedError } from '../errors.js';
+import { getClientAddress, isTransportAllowed } from '../middleware/connection.js';
+import { convertToApiError } from '../middleware/errorHandler.js';
+import { assertPayloadDepth, PAYLOAD_MAX_BYTES } from '../middleware/jsonBody.js';
+import { createView } from '../presenters/view.js';
+import { authenticateToken, listEndedSessionIds } from '../services/accounts/sessions.js';
+import { consumeRateLimit } from '../services/rateLimits.js';
+import { SOCKET_EVENTS } from './events.js';
+import { getSessionRoom, getUserRoom } from './realtime.js';
+
+const SESSION_CHECK_INTERVAL_MS = 30_000;
+
+function reportError({ logger }, error, event) {
+  const apiError = convertToApiError(error);
+  if (apiError.status >= 500) logger.error({ err: error, event }, 'socket event failed');
+  return { ...apiError.toJSON(), status: apiError.status };
+}
+
+const createHandshakeGuard = (context) => async (socket, next) => {
+  try {
+    await consumeRateLimit(
+      context.rateLimiters.socketConnectionsPerAddress,
+      getClientAddress(socket.request, context.config),
+    );
+    const { token } = socket.handshake.auth;
+    if (typeof token !== 'string') throw new UnauthenticatedError();
+    const { id, role, sessionId } = await authenticateToken(context, token);
+    socket.data = { user: { id, role, sessionId }, isForeground: true };
+    // fetchSockets() sends each handshake through the database, where a token must not appear.
+    delete socket.handshake.auth.token;
+    next();
+  } catch (error) {
+    const data = reportError(context, error, 'connect');
+    next(Object.assign(new Error(data.message), { data }));
+  }
+};
+
+// Socket.IO doesn't catch errors of async listeners, so every outcome is acknowledged here.
+const createListener =
+  (context, socket, event) =>
+  async (...eventArguments) => {
+    const acknowledge =
+      typeof eventArguments.at(-1) === 'function' ? eventArguments.pop() : undefined;
+    const { schema, handle } = SOCKET_EVENTS[event];
+    const { user } = socket.data;
+    try {
+      await consumeRateLimit(context.rateLimiters.socketEventsPerUser, user.id);
+      assertPayloadDepth(eventArguments[0]);
+      const payload = schema.parse(eventArguments[0]);
+      const result = await handle(context, {
+        user,
+        socket,
+        payload,
+        view: createView(context, user),
+      });
+      acknowledge?.(result ?? {});
+    } catch (error) {
+      const reported = reportError(context, error, event);
+      acknowledge?.({ error: reported });
+    }
+  };
+
+// Covers a disconnect request that this process missed while its database connection was down.
+async function disconnectEndedSessions(context) {
+  const { io, disconnectSession } = context.realtime;
+  const sessionIds = [...io.sockets.sockets.values()].map(({ data }) => data.user.sessionId);
+  try {
+    (await listEndedSessionIds(context, sessionIds)).forEach(disconnectSession);
+  } catch (error) {
+    reportError(context, error, 'session check');
+  }
+}
+
+export function attachSockets(context, httpServer) {
+  const { io } = context.realtime;
+  io.attach(httpServer, {
+    // WebSocket only, so that a load balancer needs no sticky sessions.
+    transports: ['websocket'],
+    maxHttpBufferSize: PAYLOAD_MAX_BYTES,
+    allowRequest: (request, respond) => respond(null, isTransportAllowed(request, context.config)),
+  });
+  io.use(createHandshakeGuard(context));
+  io.on('connection', (socket) => {
+    socket.join([getUserRoom(socket.data.user.id), getSessionRoom(socket.data.user.sessionId)]);
+    for (const event of Object.keys(SOCKET_EVENTS))
+      socket.on(event, createListener(context, socket, event));
+  });
+
+  const sessionCheck = setInterval(
+    () => disconnectEndedSessions(context),
+    SESSION_CHECK_INTERVAL_MS,
+  );
+  httpServer.on('close', () => clearInterval(sessionCheck));
+}

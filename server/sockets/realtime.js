@@ -1,0 +1,51 @@
+import { createAdapter } from '@socket.io/postgres-adapter';
+import { Server } from 'socket.io';
+import { presentMessage } from '../presenters/chat.js';
+import { presentNotification } from '../presenters/notifications.js';
+
+// The adapter's default of 8000 bytes lets through a payload that NOTIFY then rejects.
+const NOTIFY_MAX_BYTES = 7900;
+
+export const getUserRoom = (userId) => `user:${userId}`;
+export const getSessionRoom = (sessionId) => `session:${sessionId}`;
+
+/** The outbound side of the sockets. Every call reaches all server processes. */
+export function createRealtime({ publicUrl }, pool, logger) {
+  const io = new Server({
+    serveClient: false,
+    adapter: createAdapter(pool, {
+      payloadThreshold: NOTIFY_MAX_BYTES,
+      errorHandler: (error) => logger.warn({ err: error }, 'socket adapter failed'),
+    }),
+  });
+
+  function emitToUsers(userIds, event, payload) {
+    // Socket.IO treats an empty list of rooms as a broadcast to everyone.
+    if (userIds.length > 0) io.to(userIds.map(getUserRoom)).emit(event, payload);
+  }
+
+  return {
+    io,
+    emitToUsers,
+    emitNotification: (notification) =>
+      emitToUsers([notification.userId], 'notification:new', presentNotification(notification)),
+    // A chat that accepts messages is never cancelled, so both parties may see the attachment.
+    emitMessage: (job, message) =>
+      emitToUsers(
+        [job.clientId, job.notaryId],
+        'message:new',
+        presentMessage(message, { publicUrl }),
+      ),
+    disconnectSession(sessionId) {
+      // The local call is immediate, whereas the cluster-wide one waits for the database.
+      io.local.in(getSessionRoom(sessionId)).disconnectSockets(true);
+      io.in(getSessionRoom(sessionId)).disconnectSockets(true);
+    },
+    async findOnlineUserIds(userIds) {
+      const sockets = await io.in(userIds.map(getUserRoom)).fetchSockets();
+      return new Set(
+        sockets.filter(({ data }) => data.isForeground).map(({ data }) => data.user.id),
+      );
+    },
+  };
+}

@@ -1,0 +1,32 @@
+import { deliverAlerts } from '../services/notifications/alerts.js';
+import { announceJob } from '../services/notifications/announceJob.js';
+import { reconcilePayment } from '../services/payments/reconcile.js';
+import { HOURLY_SWEEPS, MINUTELY_SWEEPS } from './sweeps.js';
+
+const TASKS = {
+  ...MINUTELY_SWEEPS,
+  ...HOURLY_SWEEPS,
+  announceJob,
+  deliverAlerts,
+  reconcilePayment: (context, { paymentId }) => reconcilePayment(context, paymentId),
+  removeFiles: ({ storage }, { filePaths }) => storage.removeFiles(filePaths),
+  emailOperator: ({ config, mail }, { subject, command }) =>
+    mail.send({
+      to: config.operator.email,
+      subject,
+      text: `${subject}. For details, run:\n\nnpm run admin -- ${command}`,
+    }),
+};
+
+const bindTask = (context, name) => async (payload) => {
+  try {
+    await TASKS[name](context, payload);
+  } catch (error) {
+    context.logger.error({ err: error, task: name }, 'task failed');
+    // The queue stores the message of what is thrown, and a provider's message can quote a recipient.
+    throw new Error(`Task ${name} failed with ${error.name}`);
+  }
+};
+
+export const createTaskList = (context) =>
+  Object.fromEntries(Object.keys(TASKS).map((name) => [name, bindTask(context, name)]));
