@@ -18,29 +18,41 @@ export const DEFAULT_RATE_LIMITS = {
   reportsPerAddress: { points: 30, duration: HOUR },
 };
 
-export class ConfigError extends Error {}
+export class ConfigError extends Error {
+  constructor(problems) {
+    super(['Missing or invalid settings:', ...new Set(problems)].join('\n  '));
+  }
+}
+
+const createOriginField = (protocol, error) =>
+  z
+    .url({ protocol, error, abort: true })
+    .refine((url) => new URL(url).pathname === '/', 'must not have a path')
+    .transform((url) => new URL(url).origin);
 
 const SETTINGS_SCHEMA = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' }),
-  PUBLIC_URL: z.url({ protocol: /^https$/, error: 'must be the https:// URL of this server' }),
+  PUBLIC_URL: createOriginField(/^https$/, 'must be the https:// URL of this server'),
   SECRET_KEY: z.string('must be a random string').min(32, 'must have 32 characters or more'),
   FILES_DIRECTORY: z.string('must be the directory for uploaded files'),
   PAYMENT_PROVIDER: z.string('must be the path of the payment provider module'),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
   SMS_GATEWAY_URL: z
     .url({ protocol: /^https?$/, error: 'must be an HTTP URL template', abort: true })
-    .refine(
-      (url) => url.includes('{to}') && url.includes('{text}'),
-      'must contain {to} and {text}',
-    ),
+    .refine((url) => url.includes('{to}') && url.includes('{text}'), 'must contain {to} and {text}')
+    .refine((url) => !new URL(url).username, 'must have its credentials in the query string'),
   OPERATOR_NAME: z.string('must be the name of the business that runs this server'),
   OPERATOR_EMAIL: z.email('must be the support email address'),
-  HOST: z.string().default('0.0.0.0'),
+  HOST: z.string().optional(),
   PORT: z.coerce.number('must be a port number').int().min(0).max(65535).default(4000),
   TLS_CERT_FILE: z.string().optional(),
   TLS_KEY_FILE: z.string().optional(),
   TRUSTED_PROXY_COUNT: z.coerce.number('must be a whole number').int().min(0).default(0),
-  ALLOWED_ORIGINS: z.string().default(''),
+  ALLOWED_ORIGINS: z
+    .string()
+    .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+    .pipe(z.array(createOriginField(/^https?$/, 'must list origins, like https://app.example.com')))
+    .default([]),
   LOG_LEVEL: z
     .enum(
       ['debug', 'info', 'warn', 'error', 'silent'],
@@ -68,25 +80,25 @@ export function readConfig(environment) {
     ...(error?.issues ?? []).map(({ path, message }) => `${path[0]} ${message}`),
     ...listTransportProblems(providedSettings),
   ];
-  if (problems.length > 0)
-    throw new ConfigError(['Missing or invalid settings:', ...problems].join('\n  '));
+  if (problems.length > 0) throw new ConfigError(problems);
 
   return {
     databaseUrl: settings.DATABASE_URL,
-    publicUrl: new URL(settings.PUBLIC_URL).origin,
+    publicUrl: settings.PUBLIC_URL,
     secretKey: settings.SECRET_KEY,
     filesDirectory: resolve(settings.FILES_DIRECTORY),
     paymentProviderPath: resolve(settings.PAYMENT_PROVIDER),
     smtpUrl: settings.SMTP_URL,
     smsGatewayUrl: settings.SMS_GATEWAY_URL,
     operator: { name: settings.OPERATOR_NAME, email: settings.OPERATOR_EMAIL },
-    host: settings.HOST,
+    // Behind a proxy, whoever reaches the port directly can forge the X-Forwarded headers.
+    host: settings.HOST ?? (settings.TRUSTED_PROXY_COUNT > 0 ? '127.0.0.1' : '0.0.0.0'),
     port: settings.PORT,
     tls: settings.TLS_CERT_FILE
       ? { certFile: settings.TLS_CERT_FILE, keyFile: settings.TLS_KEY_FILE }
       : null,
     trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
-    allowedOrigins: settings.ALLOWED_ORIGINS.split(/[\s,]+/).filter(Boolean),
+    allowedOrigins: settings.ALLOWED_ORIGINS,
     logLevel: settings.LOG_LEVEL,
     rateLimits: DEFAULT_RATE_LIMITS,
   };

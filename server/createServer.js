@@ -42,12 +42,13 @@ export async function createServer({ createRouter, ...dependencies }) {
     async listen() {
       await once(httpServer.listen(config.port, config.host), 'listening');
     },
-    async startTasks() {
-      worker = await startWorker(context);
+    startTasks() {
+      worker = startWorker(context);
     },
     stopTasks,
-    /** Lets running requests and tasks finish, then closes sockets and the database. */
+    /** Refuses new connections, lets running requests and tasks finish, then closes the rest. */
     async close() {
+      httpServer.close();
       // A connection that is busy when close() starts would otherwise stay for keepAliveTimeout.
       const idleCheck = setInterval(
         () => httpServer.closeIdleConnections(),

@@ -7,11 +7,14 @@ const SHUTDOWN_TIMEOUT_MS = 25_000;
 const server = await createServer(await loadDependencies());
 const { config, logger } = server.context;
 
+await server.listen().catch((error) => {
+  console.error(`HOST and PORT can't be used: ${error.message}`);
+  process.exit(1);
+});
+server.startTasks();
+
 closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ err, signal }) => {
   logger[err ? 'error' : 'info']({ err, signal }, 'shutting down');
   await server.close();
 });
-
-await server.startTasks();
-await server.listen();
-logger.info({ port: config.port }, 'listening');
+logger.info({ host: config.host, port: config.port }, 'listening');

@@ -14,6 +14,16 @@ async function commitWork(context, work, attempt = 1) {
   }
 }
 
+// The work has committed, so a failed effect must neither report it as failed nor skip the next
+// effect. A sweep or a queued task repeats each effect that must not be lost.
+async function runEffect(context, effect) {
+  try {
+    await effect(context);
+  } catch (error) {
+    context.logger.error({ err: error }, 'after-commit effect failed');
+  }
+}
+
 /**
  * Calls `work(tx)`, where `tx` is the context plus `transaction` and `runAfterCommit`. A deadlock
  * repeats `work`, so socket events and provider calls belong in `runAfterCommit`. Sequelize's own
@@ -21,6 +31,6 @@ async function commitWork(context, work, attempt = 1) {
  */
 export async function runTransaction(context, work) {
   const { result, effects } = await commitWork(context, work);
-  for (const effect of effects) await effect(context);
+  for (const effect of effects) await runEffect(context, effect);
   return result;
 }

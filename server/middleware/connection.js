@@ -1,13 +1,25 @@
+import { isIPv4, isIPv6 } from 'node:net';
+import ipaddr from 'ipaddr.js';
 import proxyAddress from 'proxy-addr';
 
 // These take a bare Node request, because a socket handshake doesn't pass through Express.
 
-export const getClientAddress = (request, { trustedProxyCount }) =>
-  proxyAddress(request, (address, hopIndex) => hopIndex < trustedProxyCount);
+const IPV6_NETWORK_PART_COUNT = 4;
+
+/** The key of per-address limits. An IPv6 subscriber controls a whole /64, so that is one key. */
+export function getClientAddress(request, { trustedProxyCount }) {
+  const text = proxyAddress(request, (_, hopIndex) => hopIndex < trustedProxyCount);
+  if (isIPv4(text)) return text;
+  if (!isIPv6(text)) return 'unknown';
+  const address = ipaddr.process(text.split('%')[0]);
+  return address.parts?.slice(0, IPV6_NETWORK_PART_COUNT).join(':') ?? address.toString();
+}
 
 /** A server whose publicUrl is https accepts only requests that reached it, or its proxy, by TLS. */
 export function isTransportAllowed(request, { publicUrl, trustedProxyCount }) {
   if (!publicUrl.startsWith('https:')) return true;
   if (trustedProxyCount === 0) return Boolean(request.socket.encrypted);
-  return /^https(\s*,|$)/.test(request.headers['x-forwarded-proto'] ?? '');
+  // Values to the left of those that trusted proxies appended come from the client.
+  const protocols = (request.headers['x-forwarded-proto'] ?? '').split(',');
+  return protocols.slice(-trustedProxyCount)[0].trim() === 'https';
 }

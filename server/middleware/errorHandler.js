@@ -41,10 +41,12 @@ export function handleUnknownRoute() {
   throw new NotFoundError('page');
 }
 
+// eslint-disable-next-line no-unused-vars -- Express recognizes an error handler by its arity.
 export function handleError(error, request, response, next) {
   const apiError = convertToApiError(error);
   if (apiError.status >= 500) response.locals.error = error;
-  if (response.headersSent) return next(error);
+  // Express's own handler would print error.message, which the logger deliberately omits.
+  if (response.headersSent) return response.destroy();
   if (apiError.status === 429) response.set('Retry-After', apiError.details.retryAfterSeconds);
   response.removeHeader('Content-Disposition');
   response.status(apiError.status).type('json').json({ error: apiError });

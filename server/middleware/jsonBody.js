@@ -15,9 +15,16 @@ export function assertPayloadDepth(payload) {
     throw new ApiError(400, 'unreadable', 'That request is nested too deeply.');
 }
 
+// express.json() skips other media types, and the route would then act on an empty body.
+function assertJsonMediaType(request) {
+  if (request.is('json') === false && request.headers['content-length'] !== '0')
+    throw new ApiError(400, 'unreadable', 'Send the request body as application/json.');
+}
+
 export const parseJsonBody = [
   express.json({ limit: PAYLOAD_MAX_BYTES }),
   (request, response, next) => {
+    assertJsonMediaType(request);
     assertPayloadDepth(request.body);
     next();
   },

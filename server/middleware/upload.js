@@ -15,7 +15,14 @@ export function createUploadReceiver(storage) {
   const receiveFile = multer({
     dest: storage.incomingDirectory,
     defParamCharset: 'utf8',
-    limits: { fileSize: FILE_MAX_BYTES, files: 1, fields: 8, fieldSize: 2048 },
+    limits: {
+      fileSize: FILE_MAX_BYTES,
+      files: 1,
+      fields: 8,
+      fieldSize: 2048,
+      fieldNestingDepth: 0,
+      parts: 9,
+    },
   }).single('file');
 
   return (request, response, next) =>

@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import { pathToFileURL } from 'node:url';
 import pTimeout from 'p-timeout';
 import { ConfigError } from '../config.js';
@@ -28,13 +27,13 @@ export class PaymentProviderError extends UnavailableError {
 }
 
 export async function loadPaymentProvider(modulePath, options) {
-  if (!existsSync(modulePath))
-    throw new ConfigError(`PAYMENT_PROVIDER does not exist: ${modulePath}`);
   const { default: createProvider } = await import(pathToFileURL(modulePath).href);
+  if (typeof createProvider !== 'function')
+    throw new ConfigError(['PAYMENT_PROVIDER must have a function as its default export']);
   const provider = await createProvider(options);
   const missingMethods = PAYMENT_METHODS.filter((name) => typeof provider[name] !== 'function');
   if (missingMethods.length > 0) {
-    throw new ConfigError(`PAYMENT_PROVIDER lacks these methods: ${missingMethods.join(', ')}`);
+    throw new ConfigError([`PAYMENT_PROVIDER lacks these methods: ${missingMethods.join(', ')}`]);
   }
   return provider;
 }

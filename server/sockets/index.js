@@ -1,4 +1,4 @@
-import { UnauthenticatedError } from '../errors.js';
+import { NotFoundError, UnauthenticatedError } from '../errors.js';
 import { getClientAddress, isTransportAllowed } from '../middleware/connection.js';
 import { convertToApiError } from '../middleware/errorHandler.js';
 import { assertPayloadDepth, PAYLOAD_MAX_BYTES } from '../middleware/jsonBody.js';
@@ -16,6 +16,18 @@ function reportError({ logger }, error, event) {
   return { ...apiError.toJSON(), status: apiError.status };
 }
 
+// Covers a WebSocket that never sends the Socket.IO handshake.
+const createUpgradeGuard =
+  ({ config, rateLimiters }) =>
+  async (request, respond) => {
+    try {
+      await consumeRateLimit(rateLimiters.requestsPerAddress, getClientAddress(request, config));
+    } catch (error) {
+      return respond(error.message, false);
+    }
+    respond(null, isTransportAllowed(request, config));
+  };
+
 const createHandshakeGuard = (context) => async (socket, next) => {
   try {
     await consumeRateLimit(
@@ -26,8 +38,9 @@ const createHandshakeGuard = (context) => async (socket, next) => {
     if (typeof token !== 'string') throw new UnauthenticatedError();
     const { id, role, sessionId } = await authenticateToken(context, token);
     socket.data = { user: { id, role, sessionId }, isForeground: true };
-    // fetchSockets() sends each handshake through the database, where a token must not appear.
-    delete socket.handshake.auth.token;
+    // fetchSockets() sends each handshake through the database. A token must not appear there, and
+    // a client's deeply nested value would make the reply fail for every socket in it.
+    Object.assign(socket.handshake, { auth: {}, headers: {}, query: {}, url: '' });
     next();
   } catch (error) {
     const data = reportError(context, error, 'connect');
@@ -37,14 +50,15 @@ const createHandshakeGuard = (context) => async (socket, next) => {
 
 // Socket.IO doesn't catch errors of async listeners, so every outcome is acknowledged here.
 const createListener =
-  (context, socket, event) =>
-  async (...eventArguments) => {
+  (context, socket) =>
+  async (event, ...eventArguments) => {
     const acknowledge =
       typeof eventArguments.at(-1) === 'function' ? eventArguments.pop() : undefined;
-    const { schema, handle } = SOCKET_EVENTS[event];
     const { user } = socket.data;
     try {
       await consumeRateLimit(context.rateLimiters.socketEventsPerUser, user.id);
+      if (!Object.hasOwn(SOCKET_EVENTS, event)) throw new NotFoundError('event');
+      const { schema, handle } = SOCKET_EVENTS[event];
       assertPayloadDepth(eventArguments[0]);
       const payload = schema.parse(eventArguments[0]);
       const result = await handle(context, {
@@ -77,13 +91,12 @@ export function attachSockets(context, httpServer) {
     // WebSocket only, so that a load balancer needs no sticky sessions.
     transports: ['websocket'],
     maxHttpBufferSize: PAYLOAD_MAX_BYTES,
-    allowRequest: (request, respond) => respond(null, isTransportAllowed(request, context.config)),
+    allowRequest: createUpgradeGuard(context),
   });
   io.use(createHandshakeGuard(context));
   io.on('connection', (socket) => {
     socket.join([getUserRoom(socket.data.user.id), getSessionRoom(socket.data.user.sessionId)]);
-    for (const event of Object.keys(SOCKET_EVENTS))
-      socket.on(event, createListener(context, socket, event));
+    socket.onAny(createListener(context, socket));
   });
 
   const sessionCheck = setInterval(

@@ -1,7 +1,9 @@
+import { once } from 'node:events';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
 import { presentMessage } from '../presenters/chat.js';
 import { presentNotification } from '../presenters/notifications.js';
+import { AdapterPool } from './adapterPool.js';
 
 // The adapter's default of 8000 bytes lets through a payload that NOTIFY then rejects.
 const NOTIFY_MAX_BYTES = 7900;
@@ -10,14 +12,19 @@ export const getUserRoom = (userId) => `user:${userId}`;
 export const getSessionRoom = (sessionId) => `session:${sessionId}`;
 
 /** The outbound side of the sockets. Every call reaches all server processes. */
-export function createRealtime({ publicUrl }, pool, logger) {
+export async function createRealtime({ publicUrl }, pool, logger) {
+  const adapterPool = new AdapterPool(pool);
   const io = new Server({
     serveClient: false,
-    adapter: createAdapter(pool, {
+    adapter: createAdapter(adapterPool, {
       payloadThreshold: NOTIFY_MAX_BYTES,
       errorHandler: (error) => logger.warn({ err: error }, 'socket adapter failed'),
     }),
   });
+  await once(adapterPool, 'listening');
+  // Events from other processes were missed while the connection was down. Closing the transport,
+  // unlike disconnect(), makes each app reconnect, and it then catches up over the API.
+  adapterPool.on('listening', () => io.sockets.sockets.forEach(({ conn }) => conn.close()));
 
   function emitToUsers(userIds, event, payload) {
     // Socket.IO treats an empty list of rooms as a broadcast to everyone.

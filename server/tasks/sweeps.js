@@ -10,11 +10,13 @@ import { sendExpiryReminders } from '../services/notaries/expiryReminders.js';
 import { deleteOldNotifications } from '../services/notifications/history.js';
 import { reconcileDuePayments } from '../services/payments/reconcile.js';
 import { sendDuePayouts } from '../services/payouts/transfers.js';
+import { deleteFailedTasks, unlockAbandonedTasks } from './maintenance.js';
 
 // Each sweep is idempotent and finds its work by comparing stored times with context.clock, so
 // nothing due is lost to a restart or repeated by a second server.
 
 export const MINUTELY_SWEEPS = {
+  unlockAbandonedTasks,
   reconcileDuePayments,
   expireDueJobs,
   sendDueReminders,
@@ -30,4 +32,5 @@ export const HOURLY_SWEEPS = {
   deleteExpiredCodes,
   deleteOldNotifications,
   removeStaleUploads,
+  deleteFailedTasks,
 };

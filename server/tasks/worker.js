@@ -1,8 +1,10 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Logger, parseCronItems, run } from 'graphile-worker';
 import { HOURLY_SWEEPS, MINUTELY_SWEEPS } from './sweeps.js';
 import { createTaskList } from './taskList.js';
 
 const WORKER_CONCURRENCY = 4;
+const RESTART_DELAY_MS = 1000;
 
 // A sweep goes ahead of queued fan-out, and isn't retried because the next one does the same work.
 const buildCronItems = (sweeps, match) =>
@@ -16,12 +18,15 @@ export const buildWorkerOptions = (context) => ({
   pgPool: context.libraryPool,
   taskList: createTaskList(context),
   noHandleSignals: true,
+  // Unless batched, a task's result is written without being awaited, and a lost connection during
+  // that write is an unhandled rejection that ends the process.
+  preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   logger: new Logger(
     () => (level, message) => context.logger[level === 'error' ? 'warn' : 'debug'](message),
   ),
 });
 
-export const startWorker = (context) =>
+const startRunner = (context) =>
   run({
     ...buildWorkerOptions(context),
     concurrency: WORKER_CONCURRENCY,
@@ -30,3 +35,39 @@ export const startWorker = (context) =>
       ...buildCronItems(HOURLY_SWEEPS, '0 * * * *'),
     ]),
   });
+
+async function runUntilStopped(context, signal) {
+  const runner = await startRunner(context);
+  // stop() rejects if the runner has already stopped by itself.
+  const stopRunner = () => runner.stop().catch(() => {});
+  // A runner caches a failure of its first query, and then never gets a task.
+  runner.events.once('worker:getJob:error', () => setImmediate(stopRunner));
+  signal.addEventListener('abort', stopRunner);
+  if (signal.aborted) stopRunner();
+  await runner.promise;
+  signal.removeEventListener('abort', stopRunner);
+}
+
+// A runner stops for good after a database error, so a new one takes its place.
+async function superviseRunner(context, signal) {
+  while (!signal.aborted) {
+    try {
+      await runUntilStopped(context, signal);
+    } catch (error) {
+      context.logger.warn({ err: error }, 'task worker failed to start');
+    }
+    if (!signal.aborted) await sleep(RESTART_DELAY_MS);
+  }
+}
+
+/** Runs queued tasks and sweeps until `stop()`, which waits for the running ones. */
+export function startWorker(context) {
+  const controller = new AbortController();
+  const supervision = superviseRunner(context, controller.signal);
+  return {
+    stop() {
+      controller.abort();
+      return supervision;
+    },
+  };
+}

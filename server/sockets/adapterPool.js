@@ -1,0 +1,36 @@
+import { EventEmitter } from 'node:events';
+
+/**
+ * The part of `pool` that @socket.io/postgres-adapter uses. The adapter calls `connect` only for
+ * its LISTEN connection, and "listening" is emitted each time that connection is established.
+ */
+export class AdapterPool extends EventEmitter {
+  #pool;
+  #isConnected = false;
+
+  constructor(pool) {
+    super();
+    this.#pool = pool;
+  }
+
+  query(text, values) {
+    return this.#pool.query(text, values);
+  }
+
+  async connect() {
+    const client = await this.#pool.connect();
+    // The adapter reconnects twice after a loss during LISTEN, which would double every event.
+    if (this.#isConnected) {
+      client.release();
+      throw new Error('The adapter already has a LISTEN connection');
+    }
+    this.#isConnected = true;
+    // The adapter never releases a lost client, so each loss would shrink the pool for good.
+    client.once('end', () => {
+      this.#isConnected = false;
+      client.release(true);
+    });
+    client.once('drain', () => this.emit('listening'));
+    return client;
+  }
+}
