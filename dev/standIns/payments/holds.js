@@ -42,8 +42,14 @@ export function createHoldMethods({ findRow, requireRow }, { clock, publicUrl })
       return { intentId: id, sheetUrl: `${publicUrl}/dev/sheets/${id}` };
     },
     readHold,
+    // A renewal always moves expiresAt later, even in the millisecond of the approval.
     renewHold: (request) =>
-      updateHold(request, ['held'], '"expiresAt" = $4', addDays(clock.now(), HOLD_LIFETIME_DAYS)),
+      updateHold(
+        request,
+        ['held'],
+        `"expiresAt" = greatest($4, "expiresAt" + interval '1 second')`,
+        addDays(clock.now(), HOLD_LIFETIME_DAYS),
+      ),
     captureHold: (request) =>
       updateHold(
         request,
