@@ -53,7 +53,8 @@ export function getNextReminderTime(job, now) {
 
 /** The reminder to send once nextReminderAt has passed, or null if downtime made it obsolete. */
 export function getDueReminderType(job, now) {
-  if (job.status === 'open') return job.offerCount === 0 ? 'no_offers' : null;
+  if (job.status === 'open')
+    return job.offerCount === 0 && !hasPassed(job.windowEnd, now) ? 'no_offers' : null;
   const type = listBookingReminders(job).findLast(({ dueAt }) => hasPassed(dueAt, now))?.type;
   return type === 'overdue' || (type && !hasPassed(job.appointmentAt, now)) ? type : null;
 }

@@ -4,7 +4,9 @@ import {
   addMinutes,
   countMinutesBetween,
   getLatest,
+  hasPassed,
   isBefore,
+  isSameInstant,
   roundUpToMinutes,
 } from './instants.js';
 import { WINDOW_MAX_LEAD_DAYS, WINDOW_MIN_LEAD_HOURS } from './limits.js';
@@ -26,12 +28,18 @@ const TOO_SOON = {
   message: `Choose a start at least ${WINDOW_MIN_LEAD_HOURS} hour from now.`,
 };
 
-/** Returns `{ field, message }` for the first rule that the window breaks, or null. */
-export function findWindowError({ windowStart, windowEnd }, now) {
-  if (isBefore(windowStart, addHours(now, WINDOW_MIN_LEAD_HOURS))) return TOO_SOON;
+/**
+ * Returns `{ field, message }` for the first rule that the window breaks, or null. In an edit,
+ * `publishedStart` is the job's stored windowStart: it stays valid, so the end can still be extended.
+ */
+export function findWindowError({ windowStart, windowEnd, publishedStart }, now) {
+  const isNewStart = !publishedStart || !isSameInstant(windowStart, publishedStart);
+  if (isNewStart && isBefore(windowStart, addHours(now, WINDOW_MIN_LEAD_HOURS))) return TOO_SOON;
   if (!isBefore(windowStart, windowEnd)) {
     return { field: 'windowEnd', message: 'The end must be after the start.' };
   }
+  if (hasPassed(windowEnd, now))
+    return { field: 'windowEnd', message: 'That time has already passed.' };
   if (isBefore(addDays(now, WINDOW_MAX_LEAD_DAYS), windowEnd)) {
     return { field: 'windowEnd', message: 'Choose a time within the next year.' };
   }
@@ -76,11 +84,11 @@ function resolveExactWindow({ date, startTime, endDate, endTime }, timeZone) {
  * Converts the choices of the time step into `{ window, error }`. `timing.preset` is "asap", a key
  * of DAY_PARTS, or null for the exact `startTime` and `endTime`.
  */
-export function resolveWindow(timing, timeZone, now) {
+export function resolveWindow(timing, timeZone, now, publishedStart) {
   if (timing.preset === 'asap') return resolveAsapWindow(now);
   if (!timing.date) return { error: 'Choose a day.' };
   const { window, error } = timing.preset
     ? resolveDayPartWindow(timing, timeZone, now)
     : resolveExactWindow(timing, timeZone);
-  return { window, error: error ?? findWindowError(window, now)?.message };
+  return { window, error: error ?? findWindowError({ ...window, publishedStart }, now)?.message };
 }

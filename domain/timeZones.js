@@ -33,20 +33,36 @@ export const getLocalTime = (instant, timeZone) => toZonedTime(instant, timeZone
 export const addCalendarDays = (date, days) => parseZonedTime(date).plus({ days }).toISODate();
 
 // Every US zone is on standard time in January.
-const findUsZone = (zonedTime) => US_ZONES.get(zonedTime.set({ month: 1, day: 1 }).offset / 60);
+function findUsZone(zonedTime) {
+  if (!/^(America|Pacific|US)\//.test(zonedTime.zoneName)) return undefined;
+  return US_ZONES.get(zonedTime.set({ month: 1, day: 1 }).offset / 60);
+}
 
-export const getZoneName = (instant, timeZone) =>
-  `${findUsZone(toZonedTime(instant, timeZone)).name} Time`;
+// The label of a device's zone when the device is abroad.
+const formatUtcOffset = (zonedTime) => `UTC${zonedTime.toFormat('Z')}`;
+
+export function getZoneName(instant, timeZone) {
+  const zonedTime = toZonedTime(instant, timeZone);
+  const usZone = findUsZone(zonedTime);
+  return usZone ? `${usZone.name} Time` : formatUtcOffset(zonedTime);
+}
 
 export function getZoneAbbreviation(instant, timeZone) {
   const zonedTime = toZonedTime(instant, timeZone);
-  return findUsZone(zonedTime)[zonedTime.isInDST ? 'daylight' : 'standard'];
+  return (
+    findUsZone(zonedTime)?.[zonedTime.isInDST ? 'daylight' : 'standard'] ??
+    formatUtcOffset(zonedTime)
+  );
 }
 
-/** Returns `{ instant }`, or `{ error }` for a time skipped by daylight saving. */
+/**
+ * Returns `{ instant }`, or `{ error }` for a time skipped by daylight saving. A time that occurs
+ * twice resolves to its first occurrence: Luxon's own choice depends on the current date.
+ */
 export function resolveLocalTime(date, time, timeZone) {
   const zonedTime = parseZonedTime(`${date}T${time}`, timeZone);
-  if (zonedTime.toFormat('HH:mm') === time) return { instant: zonedTime.toJSDate() };
+  if (zonedTime.toFormat('HH:mm') === time)
+    return { instant: DateTime.min(...zonedTime.getPossibleOffsets()).toJSDate() };
   const requested = parseZonedTime(`${date}T${time}`);
   return {
     error: `${requested.toFormat('h:mm a')} doesn't exist on ${requested.toFormat('MMM d')}, because the clocks go forward. Choose another time.`,

@@ -10,7 +10,8 @@ export const editJob = (context, user, jobId, input) =>
     const changes = { ...input, ...deriveJobColumns(edited) };
     const changedFields = listChangedFields(job, changes);
     if (changedFields.length === 0) return;
-    if (changesWindow(changedFields)) assertValidWindow(edited, tx.clock.now());
+    if (changesWindow(changedFields))
+      assertValidWindow({ ...edited, publishedStart: job.windowStart }, tx.clock.now());
 
     const declinedCount = invalidatesOffers(changedFields)
       ? await declineOffers(tx, job, 'job_edited')
