@@ -35,7 +35,9 @@ export const forbidPhoneNumbers = (textField) =>
 export const NOTARIO_MESSAGE =
   'Leave out the word "notario". Several states ban it in advertising by notaries.';
 
-export const containsNotario = (text) => /\bnotari[oa]s?\b/i.test(removeAccents(text));
+/** Also matches inside "#NotarioPublico", but not the English "notarial" or "notariat". */
+export const containsNotario = (text) =>
+  /notario|notaria(?![lt])/i.test(removeAccents(normalizeForParsing(text)));
 
 export const forbidNotario = (textField) =>
   textField.refine((text) => !containsNotario(text), NOTARIO_MESSAGE);
