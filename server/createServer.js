@@ -39,8 +39,10 @@ export async function createServer({ createRouter, ...dependencies }) {
 
   return {
     context,
+    /** Resolves with the bound `{ address, port }`. */
     async listen() {
       await once(httpServer.listen(config.port, config.host), 'listening');
+      return httpServer.address();
     },
     startTasks() {
       worker = startWorker(context);

@@ -5,9 +5,9 @@ import { loadDependencies } from './dependencies.js';
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 
 const server = await createServer(await loadDependencies());
-const { config, logger } = server.context;
+const { logger } = server.context;
 
-await server.listen().catch((error) => {
+const { address, port } = await server.listen().catch((error) => {
   console.error(`HOST and PORT can't be used: ${error.message}`);
   process.exit(1);
 });
@@ -17,4 +17,4 @@ closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ err, signal }) =
   logger[err ? 'error' : 'info']({ err, signal }, 'shutting down');
   await server.close();
 });
-logger.info({ host: config.host, port: config.port }, 'listening');
+logger.info({ address, port }, 'listening');

@@ -1,3 +1,5 @@
+import { STATUS_CODES } from 'node:http';
+import { PAGE_SIZE } from '@embossa/domain/limits.js';
 import { idField } from '@embossa/domain/schemas/fields.js';
 import * as z from 'zod';
 import { createDocument } from 'zod-openapi';
@@ -10,6 +12,11 @@ const ERROR_SCHEMA = z.object({
   }),
 });
 
+const PAGE_SCHEMA = z.looseObject({
+  items: z.array(z.looseObject({})).max(PAGE_SIZE),
+  nextCursor: z.string().nullable().describe('Pass it as `cursor` to get the next page.'),
+});
+
 const ACCESS = {
   anonymous: { description: 'Needs no token.', security: [] },
   public: { description: 'Open to guests.', security: [{}, { bearerToken: [] }] },
@@ -19,10 +26,22 @@ const ACCESS = {
 };
 
 const describeBody = ({ body, isUpload }) => ({
+  required: Boolean(isUpload) || !body.safeParse({}).success,
   content: isUpload
     ? { 'multipart/form-data': { schema: body.partial({ name: true }).extend({ file: z.file() }) } }
     : { 'application/json': { schema: body } },
 });
+
+function describeSuccess({ isDownload, query, status = 200 }) {
+  if (isDownload) return { description: 'The file, named by Content-Disposition' };
+  if (query?.shape.cursor)
+    return { description: 'One page', content: { 'application/json': { schema: PAGE_SCHEMA } } };
+  if (status === 204) return { description: STATUS_CODES[status] };
+  return {
+    description: STATUS_CODES[status],
+    content: { 'application/json': { schema: z.looseObject({}) } },
+  };
+}
 
 const describeOperation = (route) => ({
   summary: route.summary,
@@ -34,7 +53,7 @@ const describeOperation = (route) => ({
   },
   ...(route.body && { requestBody: describeBody(route) }),
   responses: {
-    [route.status ?? 200]: { description: route.isDownload ? 'The file' : 'Success' },
+    [route.status ?? 200]: describeSuccess(route),
     default: {
       description: 'An error whose message is fit to show',
       content: { 'application/json': { schema: ERROR_SCHEMA } },
@@ -53,7 +72,7 @@ export function buildOpenApiDocument(routes, publicUrl) {
     info: { title: 'Embossa API', version: '1.0.0' },
     servers: [{ url: publicUrl }],
     components: {
-      schemas: { Error: ERROR_SCHEMA },
+      schemas: { Error: ERROR_SCHEMA, Page: PAGE_SCHEMA },
       securitySchemes: { bearerToken: { type: 'http', scheme: 'bearer' } },
     },
     paths,

@@ -48,31 +48,34 @@ const createHandshakeGuard = (context) => async (socket, next) => {
   }
 };
 
-// Socket.IO doesn't catch errors of async listeners, so every outcome is acknowledged here.
-const createListener =
-  (context, socket) =>
-  async (event, ...eventArguments) => {
+async function handleEvent(context, socket, event, input) {
+  if (!Object.hasOwn(SOCKET_EVENTS, event)) throw new NotFoundError('event');
+  const { schema, handle } = SOCKET_EVENTS[event];
+  const { user } = socket.data;
+  assertPayloadDepth(input);
+  const payload = schema.parse(input);
+  return (await handle(context, { user, socket, payload, view: createView(context, user) })) ?? {};
+}
+
+/** Handles a socket's events one at a time, so that its messages are stored in the order sent. */
+function createListener(context, socket) {
+  let previousEvent = Promise.resolve();
+  // Socket.IO doesn't catch errors of async listeners, so every outcome is acknowledged here.
+  return async (event, ...eventArguments) => {
     const acknowledge =
-      typeof eventArguments.at(-1) === 'function' ? eventArguments.pop() : undefined;
-    const { user } = socket.data;
+      typeof eventArguments.at(-1) === 'function' ? eventArguments.pop() : () => {};
     try {
-      await consumeRateLimit(context.rateLimiters.socketEventsPerUser, user.id);
-      if (!Object.hasOwn(SOCKET_EVENTS, event)) throw new NotFoundError('event');
-      const { schema, handle } = SOCKET_EVENTS[event];
-      assertPayloadDepth(eventArguments[0]);
-      const payload = schema.parse(eventArguments[0]);
-      const result = await handle(context, {
-        user,
-        socket,
-        payload,
-        view: createView(context, user),
-      });
-      acknowledge?.(result ?? {});
+      await consumeRateLimit(context.rateLimiters.socketEventsPerUser, socket.data.user.id);
+      const result = previousEvent.then(() =>
+        handleEvent(context, socket, event, eventArguments[0]),
+      );
+      previousEvent = result.catch(() => {});
+      acknowledge(await result);
     } catch (error) {
-      const reported = reportError(context, error, event);
-      acknowledge?.({ error: reported });
+      acknowledge({ error: reportError(context, error, event) });
     }
   };
+}
 
 // Covers a disconnect request that this process missed while its database connection was down.
 async function disconnectEndedSessions(context) {
