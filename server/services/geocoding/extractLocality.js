@@ -1,23 +1,24 @@
-import { STATE_NAMES } from '@embossa/domain/states.js';
-import { trimSeparators } from './extractZip.js';
+import { findStateCode, trimSeparators, UNIT_DESIGNATOR } from './addressText.js';
 import { listCityZips } from './zipTable.js';
 
-const STATE_CODES_BY_NAME = new Map(
-  Object.entries(STATE_NAMES).flatMap(([code, name]) => [
-    [code.toLowerCase(), code],
-    [name.toLowerCase(), code],
-  ]),
-);
-// Also street suffixes or directions: court, northeast, way, lane and alley.
-const STREET_LIKE_CODE = /^(ct|ne|wy|la|al)\.?$/i;
+// State codes that are also written for court, northeast, way, lane, alley, floor and company.
+const STREET_LIKE_CODE = /^([Cc][Tt]|[Nn]\.? ?[Ee]|Wy|La|Al|Fl|Co)\.?$/;
+const QUADRANT = /^n\.? ?e\.?$/i;
 const STREET_SUFFIX =
   'st|street|ave|avenue|blvd|boulevard|rd|road|dr|drive|ln|lane|ct|court|way|pl|place|pkwy|parkway|hwy|highway|cir|circle|trl|trail|ter|terrace|loop|expy|sq|square';
+const NAMED_STREET = `\\S \\S+ (${STREET_SUFFIX})\\b\\.?`;
 // Matches "12 Oak St", "12 Oak St SW" and "12 Oak St Apt 4", but neither "9" nor "9 Old".
 const COMPLETE_STREET = new RegExp(
-  `\\S \\S+ (${STREET_SUFFIX})\\.?( [ns][ew]?| [ew]| .*\\d\\w?)?$`,
+  `${NAMED_STREET}( [ns][ew]?| [ew]| .*\\d\\w?| (${UNIT_DESIGNATOR})\\.? \\w)?$`,
   'i',
 );
-const HOUSE_NUMBER_ONLY = /^\d+\w?( [nsew]\.?| north| south| east| west)?$/i;
+// A comma or a street suffix marks where the city starts.
+const CITY_BOUNDARY = new RegExp(`,|${NAMED_STREET}`, 'i');
+// "9", "9 West" and "Heart Hospital of" need the next word, even if it is also a city or a state.
+const INCOMPLETE_NAME =
+  /^\d+\w?( [nsew]\.?| north| south| east| west)?$| (of|at|de|del|the|and|&)$/i;
+
+const createStreetOnly = (street) => ({ street, state: null, cityZips: [] });
 
 /** Every way to split the last comma-separated segment of `text`, longest suffix first. */
 function listSuffixes(text) {
@@ -29,38 +30,62 @@ function listSuffixes(text) {
   }));
 }
 
-// A city name counts if it is set apart from the street, or if it is the ZIP code's own city.
-// Otherwise "9 Madison" would lose its street name to the city of Madison.
-function extractCity(text, state, zipRecord) {
-  for (const { suffix, rest, isWholeSegment } of listSuffixes(text)) {
-    const cityZips = listCityZips(suffix, state);
-    const isOwnCity = cityZips.includes(zipRecord) && !HOUSE_NUMBER_ONLY.test(rest);
-    if (cityZips.length > 0 && (isWholeSegment || isOwnCity || COMPLETE_STREET.test(rest))) {
-      return { street: rest, state, cityZips };
-    }
-  }
-  return null;
+// listCityZips ignores symbols and other scripts, so a name that starts with them would be lost.
+const CITY_START = /^['‘ʻ]?\p{Script=Latin}/u;
+
+/** The suffixes of `text` that can be the name of a city in `state`. */
+const listCityMatches = (text, state) =>
+  listSuffixes(text)
+    .filter(({ suffix }) => CITY_START.test(suffix))
+    .map((split) => ({ ...split, cityZips: listCityZips(split.suffix, state) }))
+    .filter(({ cityZips }) => cityZips.length > 0)
+    .filter(({ rest, isWholeSegment }) => isWholeSegment || !INCOMPLETE_NAME.test(rest));
+
+// The order keeps the "N" of "12 Oak St N Las Vegas NV 89101" out of the city North Las Vegas.
+const findCertainMatch = (matches, zipRecord) =>
+  matches.find(({ isWholeSegment }) => isWholeSegment) ??
+  matches.find(({ cityZips }) => cityZips.includes(zipRecord)) ??
+  matches.find(({ rest }) => COMPLETE_STREET.test(rest));
+
+/** Reads `suffix` as the name of `state`. Returns null if it is part of the street instead. */
+function extractStateLocality({ suffix, rest, isWholeSegment }, state, zipRecord) {
+  const isStreetLike = STREET_LIKE_CODE.test(suffix);
+  const matches = listCityMatches(rest, state);
+  // In "100 Broadway Austin TX 78701" nothing but the table tells where the city starts.
+  const isUnmarked = zipRecord && !isStreetLike && !CITY_BOUNDARY.test(rest);
+  const match = findCertainMatch(matches, zipRecord) ?? (isUnmarked ? matches[0] : undefined);
+  if (match) return { street: match.rest, state, cityZips: match.cityZips };
+
+  // "Washington 20500" and "New York 10001" name the city, not the state.
+  if (zipRecord && listCityZips(suffix, zipRecord.state).includes(zipRecord)) return null;
+  const isOwnState = state === zipRecord?.state;
+  const isOwnCode = isOwnState && suffix.replace(/\W/g, '').length === 2;
+  const isState = isWholeSegment
+    ? isOwnState || !QUADRANT.test(suffix)
+    : !isStreetLike && (isOwnCode || matches.length > 0 || COMPLETE_STREET.test(rest));
+  return isState ? { street: rest, state, cityZips: [] } : null;
 }
 
 /**
- * Splits the text before a ZIP code into `{ street, state, cityZips }`. `state` is null if none is
- * named, and `cityZips` is empty if no city of the ZIP table is.
+ * Splits an address without its ZIP code into `{ street, state, cityZips }`. `state` is null if
+ * none is named, and `cityZips` is empty if no city of the ZIP table is.
  */
 export function extractLocality(text, zipRecord) {
-  for (const { suffix, rest, isWholeSegment } of listSuffixes(text)) {
-    const state = STATE_CODES_BY_NAME.get(suffix.toLowerCase().replaceAll('.', ''));
-    if (!state) continue;
-    const withCity = extractCity(rest, state, zipRecord);
-    if (withCity) return withCity;
-    // "Washington 20500" and "New York 10001" name the city, not the state.
-    if (zipRecord && listCityZips(suffix, zipRecord.state).includes(zipRecord)) break;
-    const isOwnState =
-      state === zipRecord?.state && !STREET_LIKE_CODE.test(suffix) && !HOUSE_NUMBER_ONLY.test(rest);
-    if (isWholeSegment || isOwnState) return { street: rest, state, cityZips: [] };
+  for (const split of listSuffixes(text)) {
+    const state = findStateCode(split.suffix);
+    const locality = state && extractStateLocality(split, state, zipRecord);
+    if (locality) return locality;
   }
   // Without a state, only the ZIP code's own city is recognized: another name is no proof of a typo.
-  const cityOnly = zipRecord && extractCity(text, zipRecord.state, zipRecord);
-  return cityOnly?.cityZips.includes(zipRecord)
-    ? cityOnly
-    : { street: text, state: null, cityZips: [] };
+  const match = zipRecord && findCertainMatch(listCityMatches(text, zipRecord.state), zipRecord);
+  return match?.cityZips.includes(zipRecord)
+    ? { street: match.rest, state: zipRecord.state, cityZips: match.cityZips }
+    : createStreetOnly(text);
+}
+
+/** Like extractLocality, for the text after the ZIP code, where "Dr Lee, MD" names no state. */
+export function extractTrailingLocality(text, zipRecord) {
+  const locality = extractLocality(text, zipRecord);
+  const isCertain = locality.cityZips.length > 0 || locality.state === zipRecord.state;
+  return isCertain ? locality : createStreetOnly(text);
 }

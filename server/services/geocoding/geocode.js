@@ -3,11 +3,16 @@ import { ZIP_MISMATCH_MILES } from '@embossa/domain/limits.js';
 import { ADDRESS_NOT_FOUND_MESSAGE } from '@embossa/domain/schemas/jobs.js';
 import { formatLocality } from '@embossa/domain/text.js';
 import { ApiError, FieldError } from '../../errors.js';
-import { extractLocality } from './extractLocality.js';
+import { UNIT_DESIGNATOR } from './addressText.js';
+import { extractLocality, extractTrailingLocality } from './extractLocality.js';
 import { extractZip } from './extractZip.js';
 import { findNearestZip, findZip, listZipsWithin } from './zipTable.js';
 
 const NEAREST_ZIP_MAX_MILES = 60;
+const UNIT_OR_BOX = new RegExp(
+  `\\b(${UNIT_DESIGNATOR}|(p\\.? ?o\\.? ?)?box)\\b\\.? ?#?(\\d\\w*|[a-z]\\b)`,
+  'gi',
+);
 
 class AddressError extends ApiError {
   constructor(field, cause) {
@@ -20,6 +25,9 @@ export function geocodeZip(zip, field = 'zip') {
   if (!record) throw new AddressError(field, `${zip} isn't a US ZIP code that we know.`);
   return record;
 }
+
+// Nobody can be met at "Apt 4" or "PO Box 12" alone.
+const namesPlace = (street) => /\p{L}/u.test(street.replace(UNIT_OR_BOX, ''));
 
 function describeMissingZip(text, { cityZips }) {
   if (cityZips.length > 1)
@@ -50,14 +58,15 @@ export function geocodeAddress(text, { requireStreet = false, field = 'address' 
     throw new AddressError(field, describeMissingZip(before, locality));
 
   const record = zipRecord ?? locality.cityZips[0];
-  if (!isNearLocality(record, locality)) {
+  const trailingLocality = extractTrailingLocality(after, record);
+  if (!isNearLocality(record, locality) || !isNearLocality(record, trailingLocality)) {
     throw new AddressError(
       field,
       `The ZIP code ${zip} is in ${record.city}, ${record.state}. Check it against the city.`,
     );
   }
-  const street = [locality.street, after].filter(Boolean).join(', ');
-  if (requireStreet && !/\p{L}/u.test(street))
+  const street = [locality.street, trailingLocality.street].filter(Boolean).join(', ');
+  if (requireStreet && !namesPlace(street))
     throw new AddressError(field, 'Add the street or the name of the place.');
 
   // The address keeps a neighboring city that the user named: it is the one on their mail.
