@@ -8,9 +8,10 @@ export const FILE_TOO_LARGE_MESSAGE = `That file is larger than ${FILE_MAX_MEGAB
 /** The text parts of a multipart upload. A repeated `id` returns the first upload. */
 export const uploadSchema = z.object({
   id: idField.optional(),
-  name: createLineField(FILE_NAME_MAX_LENGTH, 'The file needs a name.').describe(
-    'Defaults to the filename of the file part.',
-  ),
+  // The name becomes a filename on the recipient's device, so it must not be a path.
+  name: createLineField(FILE_NAME_MAX_LENGTH, 'The file needs a name.')
+    .overwrite((name) => name.replace(/[/\\]/g, '-'))
+    .describe('Defaults to the filename of the file part.'),
 });
 
 export const credentialSchema = uploadSchema.extend({

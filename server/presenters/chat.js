@@ -1,5 +1,5 @@
 import { toIsoString } from '@embossa/domain/instants.js';
-import { canViewPrivateDetails, getViewerRole } from '@embossa/domain/lifecycle.js';
+import { canViewPrivateDetails } from '@embossa/domain/lifecycle.js';
 import { presentDocument } from './files.js';
 import { presentClientIdentity, presentNotaryIdentity } from './people.js';
 
@@ -13,10 +13,10 @@ export const presentMessage = (message, view) => ({
   sentAt: toIsoString(message.sentAt),
 });
 
-/** Like presentMessage, without the attachment if the viewer has lost access to the job's files. */
+/** Like presentMessage, without the attachment if this party has lost access to the job's files. */
 export const presentJobMessage = (message, job, view) => ({
   ...presentMessage(message, view),
-  ...(!canViewPrivateDetails(job, getViewerRole(job, view.viewer)) && { attachment: null }),
+  ...(!canViewPrivateDetails(job, view.viewer.role) && { attachment: null }),
 });
 
 export const presentChat = (chat, view) => ({
@@ -29,7 +29,7 @@ export const presentChat = (chat, view) => ({
     view.viewer.role === 'client'
       ? presentNotaryIdentity(chat.otherParty, view)
       : presentClientIdentity(chat.otherParty, view, { showsPhoto: true }),
-  lastMessage: chat.lastMessage && presentMessage(chat.lastMessage, view),
+  lastMessage: chat.lastMessage && presentJobMessage(chat.lastMessage, chat, view),
   lastActivityAt: chat.lastActivityAt,
   unreadCount: chat.unreadCount,
 });

@@ -10,7 +10,7 @@ export async function findOwnChat({ models }, user, jobId) {
   const chat = await models.Chat.findByPk(jobId, {
     include: {
       association: 'job',
-      attributes: ['id', 'clientId', 'notaryId', 'status'],
+      attributes: ['id', 'clientId', 'notaryId', 'status', 'endedAt'],
       where: buildPartyFilter(user),
     },
   });

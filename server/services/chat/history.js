@@ -1,7 +1,7 @@
 import { getOtherRole } from '@embossa/domain/lifecycle.js';
 import { Op } from 'sequelize';
 import { buildPage, FETCH_LIMIT } from '../../database/pagination.js';
-import { getOtherPartyId } from '../jobs/actions.js';
+import { assertActionAllowed, getOtherPartyId } from '../jobs/actions.js';
 import { markNotificationsRead } from '../notifications/history.js';
 import { assertCanContact, findOwnChat } from './access.js';
 
@@ -39,8 +39,10 @@ export async function markChatRead(context, user, { jobId, seq }) {
     { [column]: readSeq },
     { where: { jobId, [column]: { [Op.lt]: readSeq } } },
   );
-  if (readSeq === chat.lastSeq)
-    await markNotificationsRead(context, user, { jobId, type: 'message' });
+  const unreadCount = await context.models.Message.count({
+    where: { jobId, seq: { [Op.gt]: readSeq }, senderId: { [Op.ne]: user.id } },
+  });
+  if (unreadCount === 0) await markNotificationsRead(context, user, { jobId, type: 'message' });
   if (updatedCount > 0)
     context.realtime.emitToUsers([getOtherPartyId(chat.job, user)], 'chat:read', {
       jobId,
@@ -50,6 +52,7 @@ export async function markChatRead(context, user, { jobId, seq }) {
 
 export async function relayTyping(context, user, { jobId }) {
   const { job } = await findOwnChat(context, user, jobId);
+  assertActionAllowed(context, job, user, 'sendMessage');
   await assertCanContact(context, job);
   context.realtime.emitToUsers([getOtherPartyId(job, user)], 'chat:typing', { jobId });
 }

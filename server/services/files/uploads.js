@@ -9,6 +9,8 @@ import { DOCUMENTS_DIRECTORY, PHOTOS_DIRECTORY } from './storage.js';
 
 const PHOTO_SIZE_PIXELS = 512;
 const IMAGE_MAX_MEGAPIXELS = 110;
+// The device has already compressed a scan once, and its small print must survive a second time.
+const DOCUMENT_JPEG_QUALITY = 90;
 
 // Each upload is processed once, so libvips's cache would only hold memory and file handles.
 sharp.cache(false);
@@ -17,7 +19,8 @@ const DOCUMENT_RULES = {
   directory: DOCUMENTS_DIRECTORY,
   mimeTypes: FILE_MIME_TYPES,
   wrongTypeMessage: "That file isn't a PDF, JPEG or PNG.",
-  transformImage: (image) => image,
+  // force: false leaves a PNG a PNG.
+  transformImage: (image) => image.jpeg({ quality: DOCUMENT_JPEG_QUALITY, force: false }),
 };
 
 const PHOTO_RULES = {

@@ -23,7 +23,7 @@ const CLAIM_DUE_REMINDERS = `
           AND renewal.expiry > d.expiry)
     RETURNING p."userId", d.kind, d.expiry
   )
-  SELECT * FROM commissions UNION ALL SELECT * FROM documents`;
+  SELECT * FROM commissions UNION ALL SELECT DISTINCT * FROM documents`;
 
 function buildReminder({ userId, kind, expiry }) {
   const date = formatDate(expiry);
