@@ -1,4 +1,4 @@
-import { isIPv4, isIPv6 } from 'node:net';
+import { isIPv4 } from 'node:net';
 import ipaddr from 'ipaddr.js';
 import proxyAddress from 'proxy-addr';
 
@@ -15,8 +15,8 @@ const removePort = (text = '') => text.replace(/^(?:([\d.]+)|\[(.+)\]):\d+$/, '$
 export function getClientAddress(request, { trustedProxyCount }) {
   const text = removePort(proxyAddress(request, (_, hopIndex) => hopIndex < trustedProxyCount));
   if (isIPv4(text)) return text;
-  if (!isIPv6(text)) return 'unknown';
-  const address = ipaddr.process(text.split('%')[0]);
+  if (!ipaddr.IPv6.isValid(text)) return 'unknown';
+  const address = ipaddr.process(text);
   return address.parts?.slice(0, IPV6_NETWORK_PART_COUNT).join(':') ?? address.toString();
 }
 

@@ -3,13 +3,16 @@ import { ZodError } from 'zod';
 import { ApiError, NotFoundError, UnavailableError } from '../errors.js';
 
 // SQLSTATE classes 08, 53 and 57, and the socket errors of a lost connection.
-const OUTAGE_CODES = /^(08|53|57|ECONNRESET|ECONNREFUSED|EPIPE|ETIMEDOUT)/;
+const OUTAGE_CODES =
+  /^(08|53|57|ECONNRESET|ECONNREFUSED|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E(HOST|NET)UNREACH)/;
 // pg reports these conditions with no error code.
 const OUTAGE_MESSAGES =
   /^Connection terminated|is not queryable$|^timeout exceeded when trying to connect/;
 
 const isDatabaseOutage = (error) =>
   error instanceof ConnectionError ||
+  // PostgreSQL refused or ended the session, for example over a changed password.
+  error.severity === 'FATAL' ||
   OUTAGE_CODES.test(error.parent?.code ?? error.code) ||
   OUTAGE_MESSAGES.test(error.message);
 

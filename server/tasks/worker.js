@@ -41,7 +41,12 @@ async function runUntilStopped(context, signal) {
   // stop() rejects if the runner has already stopped by itself.
   const stopRunner = () => runner.stop().catch(() => {});
   // A runner caches a failure of its first query, and then never gets a task.
-  runner.events.once('worker:getJob:error', () => setImmediate(stopRunner));
+  let hasPolled = false;
+  for (const event of ['worker:getJob:empty', 'job:start'])
+    runner.events.once(event, () => (hasPolled = true));
+  runner.events.once('worker:getJob:error', () => {
+    if (!hasPolled) stopRunner();
+  });
   signal.addEventListener('abort', stopRunner);
   if (signal.aborted) stopRunner();
   await runner.promise;

@@ -1,4 +1,4 @@
-import { runSql } from '@embossa/dev/server/databases.js';
+import { buildDatabaseUrl, runSql } from '@embossa/dev/server/databases.js';
 import pg from 'pg';
 import { waitUntil } from './waitUntil.js';
 
@@ -10,6 +10,25 @@ const OTHER_CONNECTIONS = `
 export async function terminateConnections(databaseUrl, condition = 'true') {
   const text = `SELECT pg_terminate_backend(pid) ${OTHER_CONNECTIONS} AND ${condition}`;
   return (await runSql(databaseUrl, text)).length;
+}
+
+/** Runs `work` while this one database has no connections and refuses new ones. */
+export async function runDuringOutage(databaseUrl, work) {
+  const name = new URL(databaseUrl).pathname.slice(1);
+  const query = (text, values) => runSql(buildDatabaseUrl('postgres', databaseUrl), text, values);
+  const terminateAll = () =>
+    query(
+      `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+       WHERE datname = $1 AND backend_type = 'client backend'`,
+      [name],
+    );
+  await query(`ALTER DATABASE ${name} ALLOW_CONNECTIONS false`);
+  try {
+    await waitUntil(async () => (await terminateAll()).length === 0);
+    return await work();
+  } finally {
+    await query(`ALTER DATABASE ${name} ALLOW_CONNECTIONS true`);
+  }
 }
 
 export const IS_BLOCKED = `wait_event_type = 'Lock'`;
