@@ -39,11 +39,11 @@ describe('a copy with dev/ and test/ deleted, configured by .env', () => {
       join(releaseDirectory, '.env'),
       Object.entries(settings).map(([name, value]) => `${name}='${value}'\n`),
     );
-    const { url } = await deployment.startProcess(
+    const serverProcess = await deployment.startProcess(
       {},
       { settings: {}, cwd: releaseDirectory, projectDirectory: releaseDirectory },
     );
-    api = createProxiedApi(deployment, () => url);
+    api = createProxiedApi(deployment, [serverProcess]);
   });
 
   it('runs the entry point of npm start', async () => {

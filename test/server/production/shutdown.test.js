@@ -14,7 +14,7 @@ describe('SIGTERM', () => {
 
   beforeEach(async () => {
     serverProcess = await deployment.startProcess();
-    api = createProxiedApi(deployment, () => serverProcess.url);
+    api = createProxiedApi(deployment, [serverProcess]);
     client = await api.signUp('client');
   });
   afterEach(() => serverProcess.stop());

@@ -26,8 +26,15 @@ function buildProxyHeaders() {
   return { 'X-Forwarded-Proto': 'https', 'X-Forwarded-For': `2001:db8:${network}::1` };
 }
 
-/** Calls production processes as their proxy would. `chooseUrl()` picks the process each time. */
-export function createProxiedApi({ smsGateway }, chooseUrl) {
+/** Calls the current members of `processes` as a round-robin proxy would. */
+export function createProxiedApi({ smsGateway }, processes) {
+  let requestCount = 0;
+
+  function chooseUrl() {
+    requestCount += 1;
+    return processes[requestCount % processes.length].url;
+  }
+
   const buildRequest = (method, path) =>
     supertest(chooseUrl())[method](path).set(buildProxyHeaders()).timeout(REQUEST_TIMEOUT_MS);
 
