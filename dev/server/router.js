@@ -39,7 +39,7 @@ export function createDevRouter(context, { inbox, resetDemo }) {
           where: { phone: person.phone, role: person.role, suspendedAt: null },
         }));
       if (!user) throw new NotFoundError('test login');
-      response.json({ token: await createSession(context, user.id) });
+      response.json({ token: await createSession(context, user.id), userId: user.id });
     })
     .post('/dev/reset', async (request, response) => {
       await resetDemo();

@@ -1,0 +1,12 @@
+import { readSetting, SETTING_CHANGE_EVENT } from './settings.js';
+
+export const network = {
+  subscribe(listener) {
+    const controller = new AbortController();
+    const reportState = () => listener(navigator.onLine && !readSetting('isOffline'));
+    for (const event of ['online', 'offline', SETTING_CHANGE_EVENT])
+      window.addEventListener(event, reportState, { signal: controller.signal });
+    reportState();
+    return () => controller.abort();
+  },
+};

@@ -1,0 +1,58 @@
+const BRAND_NAVY = '#0E1D3B';
+const APP_ID = 'app.embossa';
+
+const { EXPO_PUBLIC_API_URL = '', GOOGLE_MAPS_API_KEY, NODE_ENV } = process.env;
+
+if (NODE_ENV === 'production' && !EXPO_PUBLIC_API_URL.startsWith('https://')) {
+  throw new Error(
+    `A release build needs an https:// EXPO_PUBLIC_API_URL, but it is "${EXPO_PUBLIC_API_URL}".`,
+  );
+}
+
+export default {
+  name: 'Embossa',
+  slug: 'embossa',
+  scheme: 'embossa',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'light',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APP_ID },
+  android: {
+    package: APP_ID,
+    // The cache holds addresses and messages, which must not reach a cloud backup.
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_NAVY },
+  },
+  extra: { hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY) },
+  plugins: [
+    [
+      'expo-splash-screen',
+      { image: './assets/splash.png', imageWidth: 160, backgroundColor: BRAND_NAVY },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Embossa uses your location to show jobs and notaries near you.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission:
+          'Embossa uses the camera to photograph documents and your profile picture.',
+        photosPermission:
+          'Embossa uses the photos you choose as documents or as your profile picture.',
+        microphonePermission: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_NAVY }],
+    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
+    '@react-native-community/datetimepicker',
+  ],
+};

@@ -1,0 +1,50 @@
+import { addMinutes } from '@embossa/domain/instants.js';
+import { arrivalSchema } from '@embossa/domain/schemas/jobs.js';
+import { formatZonedTime } from '@embossa/domain/timeFormat.js';
+import { useController } from 'react-hook-form';
+import { useJobActionForm } from '../../../hooks/useJobActionForm.js';
+import { useNow } from '../../../hooks/useNow.js';
+import { getPartyName } from '../../../utils/jobStatusText.js';
+import { Chip } from '../../common/Chip.js';
+import { FormSheet } from '../../common/ConfirmSheet.js';
+import { Row } from '../../common/Layout.js';
+import { Notice } from '../../common/Notice.js';
+
+const ETA_CHOICES_MINUTES = [5, 10, 15, 20, 30, 45, 60, 90];
+
+export function ArrivalSheet({ job, onClose }) {
+  const now = useNow();
+  const form = useJobActionForm({
+    job,
+    action: 'announceArrival',
+    schema: arrivalSchema,
+    defaultValues: { etaMinutes: 20 },
+    onDone: onClose,
+  });
+  const { field: eta } = useController({ control: form.control, name: 'etaMinutes' });
+  return (
+    <FormSheet
+      form={form}
+      title="How far away are you?"
+      confirmLabel={`Tell ${getPartyName(job)}`}
+      onClose={onClose}
+    >
+      <Row gap="sm" wrap role="radiogroup" aria-label="Minutes away">
+        {ETA_CHOICES_MINUTES.map((minutes) => (
+          <Chip
+            key={minutes}
+            label={`${minutes} min`}
+            isSelected={minutes === eta.value}
+            onPress={() => eta.onChange(minutes)}
+          />
+        ))}
+      </Row>
+      <Notice
+        tone="primary"
+        icon="car-outline"
+        title={`Arriving at about ${formatZonedTime(addMinutes(now, eta.value), job.timeZone)}`}
+        text="Only this estimate is shared, never your location."
+      />
+    </FormSheet>
+  );
+}

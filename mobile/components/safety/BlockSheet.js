@@ -1,0 +1,64 @@
+import { getPartyCancelReason } from '@embossa/domain/cancellations.js';
+import { formatCount, getFirstName } from '@embossa/domain/text.js';
+import { useState } from 'react';
+import { useAllActiveJobs } from '../../hooks/jobs.js';
+import { useBlockUser } from '../../hooks/safety.js';
+import { useNow } from '../../hooks/useNow.js';
+import { getOtherParty } from '../../utils/jobStatusText.js';
+import { showToast } from '../../utils/toasts.js';
+import { Checkbox } from '../common/Checkbox.js';
+import { ConfirmSheet } from '../common/ConfirmSheet.js';
+import { Notice } from '../common/Notice.js';
+import { RefundSummary } from '../job/actions/RefundSummary.js';
+
+export function BlockSheet({ person, onClose }) {
+  const now = useNow();
+  const blockUser = useBlockUser();
+  const [cancelBookedJobs, setCancelBookedJobs] = useState(false);
+  const sharedJobs = useAllActiveJobs().filter((job) => getOtherParty(job)?.id === person.id);
+  const name = getFirstName(person.displayName);
+
+  function handleBlocked() {
+    onClose();
+    showToast({
+      title: `${name} is blocked`,
+      text: 'You can undo this under Profile, Blocked people.',
+    });
+  }
+
+  return (
+    <ConfirmSheet
+      title={`Block ${name}?`}
+      text="You won't see each other's listings or be able to message, and pending offers between you are declined."
+      confirmLabel="Block"
+      isDestructive
+      isLoading={blockUser.isPending}
+      error={blockUser.error}
+      onConfirm={() =>
+        blockUser.mutate({ userId: person.id, cancelBookedJobs }, { onSuccess: handleBlocked })
+      }
+      onClose={onClose}
+    >
+      {sharedJobs.length > 0 && (
+        <>
+          <Checkbox
+            label={`Also end our ${formatCount(sharedJobs.length, 'active job')}`}
+            isChecked={cancelBookedJobs}
+            onChange={setCancelBookedJobs}
+          />
+          {cancelBookedJobs ? (
+            sharedJobs.map((job) => (
+              <RefundSummary
+                key={job.id}
+                job={job}
+                cancelReason={getPartyCancelReason(job, job.viewerRole, now)}
+              />
+            ))
+          ) : (
+            <Notice text="An active job goes ahead, and its chat stays open until it ends." />
+          )}
+        </>
+      )}
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { IconText } from '../../components/common/IconText.js';
+import { Row } from '../../components/common/Layout.js';
+import { FallbackScreen } from '../../components/common/QueryFallback.js';
+import { TextButton } from '../../components/common/TextButton.js';
+import { JobWizard } from '../../components/posting/JobWizard.js';
+import { useShowSuccess } from '../../context/SuccessContext.js';
+import { useJob, usePublishJob } from '../../hooks/jobs.js';
+import { useRegisterPush } from '../../hooks/push.js';
+import { useJobDraft } from '../../hooks/useJobDraft.js';
+import { useJobWizard } from '../../hooks/useJobWizard.js';
+import { convertJobToForm, EMPTY_JOB_FORM, EMPTY_TIMING } from '../../utils/jobForm.js';
+
+const TITLE = 'Post a job';
+
+const getStartingPoint = (sourceJob) =>
+  sourceJob
+    ? { step: 'time', values: { ...convertJobToForm(sourceJob), timing: EMPTY_TIMING } }
+    : { step: 'document', values: EMPTY_JOB_FORM };
+
+function DraftWizard({ draft, sourceJob, onStartOver }) {
+  const navigation = useNavigation();
+  const publishJob = usePublishJob();
+  const registerPush = useRegisterPush();
+  const showSuccess = useShowSuccess();
+  const initial = draft.restored ?? getStartingPoint(sourceJob);
+
+  const wizard = useJobWizard({
+    initialValues: initial.values,
+    initialStep: initial.step,
+    async onSubmit(input, { location, ...enteredValues }) {
+      const differsFromFirstAttempt = await draft.recordAttempt(enteredValues);
+      const job = await publishJob.mutateAsync({
+        input,
+        idempotencyKey: draft.idempotencyKey,
+        differsFromFirstAttempt,
+      });
+      await draft.discard();
+      navigation.popTo('Tabs', { screen: 'MyJobs' });
+      navigation.navigate('JobDetail', { jobId: job.id });
+      showSuccess({ title: 'Your job is live', text: "We're telling notaries nearby." });
+      registerPush();
+    },
+  });
+
+  const { form, step } = wizard;
+  useEffect(() => {
+    const saveDraft = () =>
+      form.getValues('documentType') && draft.saveChanges({ step, values: form.getValues() });
+    saveDraft();
+    return form.subscribe({ formState: { values: true }, callback: saveDraft });
+  }, [draft, form, step]);
+
+  return (
+    <JobWizard
+      wizard={wizard}
+      title={TITLE}
+      reviewQuestion="Ready to publish?"
+      submitLabel="Publish"
+      offlineConsequence="Your draft is saved. Publish when you're back."
+    >
+      {draft.restored?.step === step && (
+        <Row justify="space-between">
+          <IconText icon="bookmark-outline" fill>
+            This is your saved draft.
+          </IconText>
+          <TextButton variant="label" label="Start over" onPress={onStartOver} />
+        </Row>
+      )}
+    </JobWizard>
+  );
+}
+
+/** With `sourceJobId` it is "Post again": everything but the time is copied from that job. */
+export function PostJobScreen({ route }) {
+  const sourceJobId = route.params?.sourceJobId;
+  const { job: sourceJob, query } = useJob(sourceJobId);
+  const { draft, startOver } = useJobDraft(sourceJobId);
+  if (!draft || (sourceJobId && !sourceJob)) return <FallbackScreen title={TITLE} query={query} />;
+  return (
+    <DraftWizard
+      key={draft.idempotencyKey}
+      draft={draft}
+      sourceJob={sourceJob}
+      onStartOver={startOver}
+    />
+  );
+}

@@ -1,0 +1,85 @@
+import { getLocalDate, getLocalTime } from '@embossa/domain/timeZones.js';
+import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { Button } from '../components/common/Button.js';
+import { Sheet } from '../components/common/Sheet.js';
+import { colors } from '../styles/theme.js';
+import { DEVICE_ZONE } from '../utils/labels.js';
+
+// Values are wall-clock text. Picking in UTC keeps the device's zone and its clock changes out.
+const PICKER_ZONE = 'UTC';
+
+const parseDate = (date, time = '12:00') => new Date(`${date}T${time}:00Z`);
+
+const formatValue = (mode, date) =>
+  (mode === 'date' ? getLocalDate : getLocalTime)(date, PICKER_ZONE);
+
+function buildNativeProps({ mode, value, minimumDate, maximumDate }) {
+  const defaultDate = minimumDate ?? getLocalDate(new Date(), DEVICE_ZONE);
+  return {
+    mode,
+    timeZoneName: PICKER_ZONE,
+    value:
+      mode === 'date'
+        ? parseDate(value || defaultDate)
+        : parseDate(defaultDate, value || undefined),
+    minimumDate: minimumDate && parseDate(minimumDate, '00:00'),
+    maximumDate: maximumDate && parseDate(maximumDate, '23:59'),
+  };
+}
+
+// The imperative API opens the dialog once. The component form would reset it on every render.
+function AndroidPicker({ onChange, onClose, ...props }) {
+  const { mode } = props;
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      ...buildNativeProps(props),
+      onDismiss: onClose,
+      onValueChange(event, date) {
+        onClose();
+        onChange(formatValue(mode, date));
+      },
+    }),
+  );
+  useEffect(() => {
+    openDialog();
+    return () => {
+      DateTimePickerAndroid.dismiss(mode);
+    };
+  }, [mode]);
+  return null;
+}
+
+function IosPicker({ title, onChange, onClose, ...props }) {
+  const nativeProps = buildNativeProps(props);
+  const [date, setDate] = useState(nativeProps.value);
+
+  function confirmValue() {
+    onClose();
+    onChange(formatValue(props.mode, date));
+  }
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <NativePicker
+        {...nativeProps}
+        value={date}
+        onValueChange={(event, picked) => setDate(picked)}
+        display={props.mode === 'date' ? 'inline' : 'spinner'}
+        themeVariant="light"
+        accentColor={colors.primary}
+        style={styles.picker}
+      />
+      <Button label="Done" onPress={confirmValue} />
+    </Sheet>
+  );
+}
+
+/**
+ * Open while mounted. Takes `mode` ("date" or "time"), `title`, `value`, `minimumDate`,
+ * `maximumDate`, `onChange` and `onClose`, with dates as "YYYY-MM-DD" and times as "HH:mm".
+ */
+export const DateTimePicker = Platform.OS === 'android' ? AndroidPicker : IosPicker;
+
+const styles = StyleSheet.create({ picker: { alignSelf: 'center' } });
