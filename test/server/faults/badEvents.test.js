@@ -45,6 +45,14 @@ describe('generated bad input over a socket', () => {
     expect((await emit(event, {})).error.status).toBe(404);
   });
 
+  it('keeps the token and other handshake input out of what processes exchange', async () => {
+    const client = await createClient(server);
+    await connectSocket(client, `${server.url}?supplied=${client.token}`);
+
+    const [{ handshake }] = await server.context.realtime.io.fetchSockets();
+    expect(JSON.stringify(handshake)).not.toContain(client.token);
+  });
+
   it('survives a bad event that asks for no acknowledgement', async () => {
     const { socket, emit } = await connectSocket(await createClient(server));
     socket.emit('message:send');
