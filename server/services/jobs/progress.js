@@ -1,4 +1,5 @@
 import { addMinutes } from '@embossa/domain/instants.js';
+import { requestPaymentAgain } from '../payments/failures.js';
 import { requestSettlement } from '../payments/settlementRequests.js';
 import { applyAction, runJobAction } from './actions.js';
 
@@ -28,5 +29,6 @@ export const completeJob = (context, actor, jobId, { journalEntries, notes }) =>
       where: { userId: job.notaryId },
       transaction,
     });
-    await requestSettlement(tx, job, { refundedCents: 0 });
+    if (job.isPaymentDue) await requestPaymentAgain(tx, job);
+    else await requestSettlement(tx, job, { refundedCents: 0 });
   });

@@ -54,7 +54,10 @@ async function findPayoutProblem({ payments }, payout) {
 async function compareWithProvider(context, batches, findProblem) {
   const compareRow = async (row) => {
     try {
-      return { jobId: row.jobId, problem: await findProblem(context, row) };
+      // The server keeps running during an audit, so a difference is confirmed on a fresh read.
+      const problem =
+        (await findProblem(context, row)) && (await findProblem(context, await row.reload()));
+      return { jobId: row.jobId, problem };
     } catch (error) {
       if (!(error instanceof PaymentProviderError)) throw error;
       return { jobId: row.jobId, problem: `the provider returned no record for ${row.id}` };

@@ -1,9 +1,8 @@
-import { calculateTotalCents } from '@embossa/domain/money.js';
 import { Op } from 'sequelize';
 import { applyAction, OPERATOR, runJobAction } from '../jobs/actions.js';
 import { notifyOperator } from '../queue.js';
 import { abandonAttempt } from './failures.js';
-import { requestSettlement } from './settlementRequests.js';
+import { findFundedPayment, requestSettlement } from './settlementRequests.js';
 
 export const disputeJob = (context, user, jobId, { reason }) =>
   runJobAction(context, user, jobId, 'dispute', async (tx, job) => {
@@ -19,7 +18,8 @@ export const resolveDispute = (context, jobId, disputeStatus) =>
   runJobAction(context, OPERATOR, jobId, 'resolveDispute', async (tx, job) => {
     const { clock, models, transaction } = tx;
     const isRefunded = disputeStatus === 'refunded';
-    const refundedCents = isRefunded && !job.isPaymentDue ? calculateTotalCents(job.priceCents) : 0;
+    const payment = await findFundedPayment(tx, job);
+    const refundedCents = isRefunded && payment ? payment.amountCents : 0;
     await applyAction(tx, job, OPERATOR, 'resolveDispute', {
       changes: { disputeStatus, isPaymentDue: job.isPaymentDue && !isRefunded },
       data: { disputeStatus, refundedCents },

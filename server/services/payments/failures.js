@@ -1,4 +1,5 @@
-import { enqueueTask } from '../queue.js';
+import { applyAction, SYSTEM } from '../jobs/actions.js';
+import { enqueueTask, notifyOperator } from '../queue.js';
 
 /** Marks `payment` failed. Reconciliation then releases whatever the provider holds for it. */
 export async function failPayment(tx, payment, failureReason) {
@@ -16,4 +17,11 @@ export async function abandonAttempt(tx, where, failureReason) {
     transaction: tx.transaction,
   });
   if (attempt) await failPayment(tx, attempt, failureReason);
+}
+
+/** Asks the client of the locked `job` to pay again. Unpaid finished work concerns the operator too. */
+export async function requestPaymentAgain(tx, job) {
+  await applyAction(tx, job, SYSTEM, 'requestPayment', { changes: { isPaymentDue: true } });
+  if (job.status === 'completed')
+    await notifyOperator(tx, 'A completed job is unpaid', `job ${job.id}`);
 }

@@ -1,8 +1,7 @@
 import { addHours, hasPassed, isBefore, toMillis } from '@embossa/domain/instants.js';
 import { HOLD_RENEWAL_LEAD_HOURS } from '@embossa/domain/limits.js';
 import { getProviderReturnUrl, PaymentProviderError } from '../../providers/payments.js';
-import { applyAction, SYSTEM } from '../jobs/actions.js';
-import { failPayment } from './failures.js';
+import { failPayment, requestPaymentAgain } from './failures.js';
 import { commitResult } from './results.js';
 
 export const buildHeldColumns = (hold) => ({
@@ -43,7 +42,7 @@ export async function renewHold(context, payment) {
       await current.update(buildHeldColumns(hold), { transaction: tx.transaction });
     } else {
       await failPayment(tx, current, 'lapsed');
-      await applyAction(tx, job, SYSTEM, 'requestPayment', { changes: { isPaymentDue: true } });
+      await requestPaymentAgain(tx, job);
     }
   });
 }

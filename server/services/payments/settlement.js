@@ -2,9 +2,9 @@ import { getDisputeDeadline } from '@embossa/domain/deadlines.js';
 import { addHours, addMinutes, hasPassed } from '@embossa/domain/instants.js';
 import { CAPTURE_RETRY_HOURS } from '@embossa/domain/limits.js';
 import { PaymentProviderError } from '../../providers/payments.js';
-import { applyAction, emitJobChange, SYSTEM } from '../jobs/actions.js';
+import { emitJobChange } from '../jobs/actions.js';
 import { notifyOperator } from '../queue.js';
-import { failPayment } from './failures.js';
+import { failPayment, requestPaymentAgain } from './failures.js';
 import { commitResult, postponeReconciliation } from './results.js';
 
 const CAPTURE_RETRY_INTERVAL_MINUTES = 1;
@@ -75,9 +75,8 @@ async function recordSettlement(tx, payment, job) {
 // An uncollected cancellation fee is written off. A completed job must be paid again.
 async function recordCaptureFailure(tx, payment, job) {
   await failPayment(tx, payment, 'capture_failed');
-  await notifyOperator(tx, 'A payment could not be captured', `job ${job.id}`);
-  if (job.status === 'completed')
-    await applyAction(tx, job, SYSTEM, 'requestPayment', { changes: { isPaymentDue: true } });
+  if (job.status === 'completed') await requestPaymentAgain(tx, job);
+  else await notifyOperator(tx, 'A cancellation fee could not be captured', `job ${job.id}`);
 }
 
 /** Captures, releases or refunds until the provider has charged exactly the payment's target. */
@@ -88,14 +87,13 @@ export async function settlePayment(context, payment) {
   const isOpen = ['pending', 'held'].includes(hold.status);
   const shortfallCents = targetCents - getNetChargeCents(hold);
 
+  // An unfinished release or refund matches neither branch. It stays due, so the audit sees its age.
   if (!isOpen && shortfallCents === 0) {
     await commitResult(context, payment, recordSettlement);
-  } else if (
-    shortfallCents > 0 &&
-    (!isOpen || hasPassed(addHours(payment.settlementRequestedAt, CAPTURE_RETRY_HOURS), now))
-  ) {
-    await commitResult(context, payment, recordCaptureFailure);
-  } else {
-    await postponeReconciliation(context, payment, addMinutes(now, CAPTURE_RETRY_INTERVAL_MINUTES));
+  } else if (shortfallCents > 0) {
+    const retryDeadline = addHours(payment.settlementRequestedAt, CAPTURE_RETRY_HOURS);
+    await (isOpen && !hasPassed(retryDeadline, now)
+      ? postponeReconciliation(context, payment, addMinutes(now, CAPTURE_RETRY_INTERVAL_MINUTES))
+      : commitResult(context, payment, recordCaptureFailure));
   }
 }
