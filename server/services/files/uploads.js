@@ -49,11 +49,13 @@ async function sanitizeImage(path, { transformImage }) {
         limitInputPixels: IMAGE_MAX_MEGAPIXELS * 1e6,
       }),
     ).toFile(outputPath);
-  } catch {
+  } catch (error) {
     await rm(outputPath, { force: true });
     throw new FieldError(
       'file',
-      `That image is damaged, or has over ${IMAGE_MAX_MEGAPIXELS} megapixels.`,
+      error.message.includes('exceeds pixel limit')
+        ? `That image has over ${IMAGE_MAX_MEGAPIXELS} megapixels.`
+        : 'That image is damaged.',
     );
   }
   await rename(outputPath, path);

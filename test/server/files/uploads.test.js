@@ -93,13 +93,24 @@ test.each([
   ['HEIC bytes', 415, "That file isn't a PDF, JPEG or PNG.", HEIC_BYTES],
   ['HTML', 415, "That file isn't a PDF, JPEG or PNG.", Buffer.from('<!doctype html><p>Hi')],
   ['an empty file', 422, 'That file is empty.', Buffer.alloc(0)],
-  ['a truncated JPEG', 422, 'That image is damaged', JPEG_BYTES.subarray(0, 600)],
+  ['a truncated JPEG', 422, 'That image is damaged.', JPEG_BYTES.subarray(0, 600)],
   ['20 MB and one byte', 413, 'larger than 20 MB', buildPdf({ sizeBytes: FILE_MAX_BYTES + 1 })],
 ])('%s named id.jpg gets %i, says %j and leaves no file', async (kind, status, reason, bytes) => {
   const { body } = await uploadDocument(client, job, { bytes, filename: 'id.jpg' }).expect(status);
 
   expect(body.error.message).toContain(reason);
   expect(await listStoredFiles(server)).toEqual([]);
+});
+
+test('an image that declares more pixels than the limit is refused', async () => {
+  const bytes = Buffer.from(JPEG_BYTES);
+  const heightOffset = bytes.indexOf(Buffer.from('ffc0', 'hex')) + 5;
+  bytes.writeUInt16BE(20_000, heightOffset);
+  bytes.writeUInt16BE(20_000, heightOffset + 2);
+
+  const { body } = await uploadDocument(client, job, { bytes }).expect(422);
+
+  expect(body.error.message).toBe('That image has over 110 megapixels.');
 });
 
 describe('no file is left', () => {
