@@ -1,8 +1,26 @@
+import { addHours } from '@embossa/domain/instants.js';
 import { NEW_JOB_SMS_PER_DAY, QUIET_HOURS } from '@embossa/domain/limits.js';
 import { toZonedTime } from '@embossa/domain/timeZones.js';
 import { Op } from 'sequelize';
 import { runTransaction } from '../../database/transactions.js';
 import { lockUser } from '../accounts/users.js';
+
+// A party can repeat "On my way" or a time proposal at will, and must not flood the other's phone.
+const REPEATED_ALERTS_PER_HOUR = 5;
+
+async function isRepeatLimitReached({ clock, models, transaction }, { userId, jobId, type }) {
+  const sentCount = await models.Notification.count({
+    where: {
+      userId,
+      jobId,
+      type,
+      alertChannel: { [Op.ne]: null },
+      createdAt: { [Op.gt]: addHours(clock.now(), -1) },
+    },
+    transaction,
+  });
+  return sentCount >= REPEATED_ALERTS_PER_HOUR;
+}
 
 async function isNewJobSmsAllowed({ clock, models, transaction }, notary) {
   const localTime = toZonedTime(clock.now(), notary.notaryProfile.timeZone);
@@ -19,18 +37,21 @@ async function isNewJobSmsAllowed({ clock, models, transaction }, notary) {
   return sentCount < NEW_JOB_SMS_PER_DAY;
 }
 
+async function isAlertAllowed(tx, user, notification) {
+  if (user.alertChannel === 'none') return false;
+  if (notification.type !== 'new_job') return !(await isRepeatLimitReached(tx, notification));
+  return user.alertChannel === 'email' || isNewJobSmsAllowed(tx, user);
+}
+
 // Records the channel before sending, under the user's lock, so that concurrent tasks neither
-// repeat an alert nor exceed the daily limit. Returns the recipient, or null to send nothing.
-const claimAlert = (context, { id, userId, type }) =>
+// repeat an alert nor exceed a limit. Returns the recipient, or null to send nothing.
+const claimAlert = (context, notification) =>
   runTransaction(context, async (tx) => {
-    const user = await lockUser(tx, userId);
-    const { alertChannel } = user;
-    if (alertChannel === 'none' || user.deletedAt) return null;
-    if (type === 'new_job' && alertChannel === 'sms' && !(await isNewJobSmsAllowed(tx, user)))
-      return null;
+    const user = await lockUser(tx, notification.userId);
+    if (!(await isAlertAllowed(tx, user, notification))) return null;
     const [claimedCount] = await tx.models.Notification.update(
-      { alertChannel },
-      { where: { id, alertChannel: null }, transaction: tx.transaction },
+      { alertChannel: user.alertChannel },
+      { where: { id: notification.id, alertChannel: null }, transaction: tx.transaction },
     );
     return claimedCount > 0 ? user : null;
   });
