@@ -51,7 +51,7 @@ export const privacyPolicy = {
       paragraphs: [
         '"Delete account" in Profile removes your profile, files, messages, review texts, addresses and notes at once. It is unavailable while you have a scheduled or in-progress job.',
         `"Request data deletion" does the same within ${DELETION_DEADLINE_DAYS} days, and you can undo it for ${DELETION_UNDO_DAYS} days.`,
-        `Amounts and dates stay for accounting, without your name. The chat of a disputed job stays until the ruling, for ${DISPUTED_CHAT_RETENTION_DAYS} days at most.`,
+        `Amounts and dates stay for accounting, without your name. A notary's payout account stays on record until the last payout is sent. The chat of a disputed job stays until the ruling, for ${DISPUTED_CHAT_RETENTION_DAYS} days at most.`,
       ],
     },
   ],

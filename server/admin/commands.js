@@ -1,10 +1,12 @@
-import { idField } from '@embossa/domain/schemas/fields.js';
+import { emailField, idField, phoneField } from '@embossa/domain/schemas/fields.js';
 import { Argument, Command, InvalidArgumentError } from 'commander';
 import { createServer } from '../createServer.js';
 import { ApiError } from '../errors.js';
+import { requestDeletionAsOperator } from '../services/deletion/requests.js';
 import { auditLedger } from '../services/operator/audit.js';
 import { listCases, readCaseFile, settleCase } from '../services/operator/cases.js';
 import {
+  findAccounts,
   listOpenReports,
   reinstateAccount,
   resolveReport,
@@ -15,6 +17,13 @@ function parseId(text) {
   const { data: id } = idField.safeParse(text.trim());
   if (!id) throw new InvalidArgumentError('Expected a UUID.');
   return id;
+}
+
+function parseContact(text) {
+  const [name, field] = text.includes('@') ? ['email', emailField] : ['phone', phoneField];
+  const { data: value } = field.safeParse(text);
+  if (!value) throw new InvalidArgumentError('Expected a US phone number or an email address.');
+  return { [name]: value };
 }
 
 async function runAudit(context) {
@@ -61,6 +70,11 @@ export function createAdminProgram(loadDependencies) {
     .option('--remove-content', 'also remove what was reported')
     .action(createAction(resolveReport));
   program
+    .command('find-account')
+    .description('list the accounts that use a phone number or email address')
+    .argument('<phoneOrEmail>', 'as the person gave it', parseContact)
+    .action(createAction(findAccounts));
+  program
     .command('suspend')
     .description('sign an account out, withdraw its offers and cancel its jobs with a full refund')
     .argument('<userId>', 'the account', parseId)
@@ -71,12 +85,18 @@ export function createAdminProgram(loadDependencies) {
     .argument('<userId>', 'the account', parseId)
     .action(createAction(reinstateAccount));
   program
+    .command('request-deletion')
+    .description("request data deletion for someone who asks but can't sign in")
+    .argument('<userId>', 'the account', parseId)
+    .option('--forfeit-payouts', 'the notary gives up earnings that have no payout account')
+    .action(createAction(requestDeletionAsOperator));
+  program
     .command('cases')
     .description('list jobs that are disputed, left in progress or unpaid')
     .action(createAction(listCases));
   program
     .command('job')
-    .description('show a job with its timeline, chat and payments')
+    .description('show a job with its timeline, chat, documents and payments')
     .argument('<jobId>', 'the job', parseId)
     .action(createAction(readCaseFile));
   program

@@ -1,4 +1,4 @@
-import { ConflictError, UnauthenticatedError } from '../../errors.js';
+import { ConflictError, NotFoundError, UnauthenticatedError } from '../../errors.js';
 
 /** The user with their `notaryProfile`, which is null for a client. */
 export const findUser = ({ models, transaction }, userId) =>
@@ -20,6 +20,13 @@ export async function lockUser(tx, userId) {
 export async function lockOwnAccount(tx, user) {
   const account = await lockUser(tx, user.id);
   if (account.deletedAt || account.suspendedAt) throw new UnauthenticatedError();
+  return account;
+}
+
+/** Like lockUser, for a `userId` that the operator typed. */
+export async function lockExistingAccount(tx, userId) {
+  const account = await lockUser(tx, userId);
+  if (!account || account.deletedAt) throw new NotFoundError('account');
   return account;
 }
 

@@ -1,46 +1,43 @@
-import { addDays } from '@embossa/domain/instants.js';
-import { DISPUTED_CHAT_RETENTION_DAYS } from '@embossa/domain/limits.js';
 import { col, Op } from 'sequelize';
-import { runTransaction } from '../../database/transactions.js';
 import { endSessions } from '../accounts/sessions.js';
 import { deleteFileRows, deleteFiles } from '../files/cleanup.js';
 import { buildPartyFilter, lockJobs } from '../jobs/actions.js';
-import { processEach } from '../queue.js';
+import { eraseUndisputedContent } from './jobContent.js';
+import { findAccountIdToRetain } from './unpaidEarnings.js';
+
+export { purgeRetainedChats } from './jobContent.js';
 
 const DELETED_USER_NAME = 'Deleted account';
 
-async function eraseChatContent(tx, userId, jobId) {
-  await tx.models.Message.destroy({
-    where: { senderId: userId, jobId },
-    transaction: tx.transaction,
-  });
-  await deleteFileRows(tx, tx.models.SharedDoc, { uploaderId: userId, jobId });
-}
+// The socket adapter stores a long message while it passes between processes.
+const DELETE_STORED_EVENTS =
+  "DELETE FROM socket_io_attachments WHERE position(convert_to($1, 'UTF8') IN payload) > 0";
 
-async function eraseChats(tx, account, jobs) {
-  const disputedJobIds = jobs
-    .filter(({ disputeStatus }) => disputeStatus === 'open')
-    .map(({ id }) => id);
-  await eraseChatContent(tx, account.id, { [Op.notIn]: disputedJobIds });
-  await tx.models.Chat.update(
-    { purgeAt: addDays(tx.clock.now(), DISPUTED_CHAT_RETENTION_DAYS) },
-    { where: { jobId: disputedJobIds, purgeAt: null }, transaction: tx.transaction },
-  );
-}
+// These still matter to their recipients, so they lose the name and the typed document type
+// instead of being deleted.
+const ANONYMIZED_NOTIFICATIONS = {
+  cancelled: { title: 'A signing was cancelled' },
+  offer_declined: { title: 'Your offer has closed' },
+  offer_withdrawn: { body: 'A notary is no longer offering on your job.' },
+  payout_paid: {},
+};
 
-// Text that the other party wrote on a shared job is cleared too, since it can name this user.
-async function eraseJobText({ models, transaction }, account, jobIds) {
-  const onOwnJobs = { where: { jobId: jobIds }, transaction };
-  await models.Review.update({ comment: null }, onOwnJobs);
-  await models.Completion.update({ notes: null }, onOwnJobs);
-  await models.JobEvent.update(
-    { note: null },
-    { where: { jobId: jobIds, note: { [Op.ne]: null } }, transaction },
-  );
+async function eraseNotifications({ models, transaction }, account, jobIds) {
+  // Any notification about a client's job can quote its typed document type.
+  const aboutAccount = account.role === 'client' ? { jobId: jobIds } : { actorId: account.id };
+  const keptTypes = Object.keys(ANONYMIZED_NOTIFICATIONS);
   await models.Notification.destroy({
-    where: { [Op.or]: [{ userId: account.id }, { actorId: account.id }, { jobId: jobIds }] },
+    where: {
+      [Op.or]: [{ userId: account.id }, { ...aboutAccount, type: { [Op.notIn]: keptTypes } }],
+    },
     transaction,
   });
+  for (const [type, text] of Object.entries(ANONYMIZED_NOTIFICATIONS)) {
+    await models.Notification.update(
+      { ...text, actorId: null },
+      { where: { ...aboutAccount, type }, transaction },
+    );
+  }
 }
 
 async function eraseClientData({ models, transaction }, account, jobIds) {
@@ -68,14 +65,17 @@ async function eraseNotaryData(tx, account) {
 }
 
 /** Removes the personal data of the locked `account`. Amounts and dates stay for accounting. */
-export async function eraseAccount(tx, account, retainedPayoutAccountId) {
-  const { clock, models, transaction } = tx;
+export async function eraseAccount(tx, account) {
+  const { clock, models, sequelize, transaction } = tx;
   const { id } = account;
   const jobs = await lockJobs(tx, buildPartyFilter(account));
   const jobIds = jobs.map((job) => job.id);
+  const retainedPayoutAccountId = await findAccountIdToRetain(tx, account);
 
-  await eraseChats(tx, account, jobs);
-  await eraseJobText(tx, account, jobIds);
+  await eraseUndisputedContent(tx, account, jobs);
+  await eraseNotifications(tx, account, jobIds);
+  await sequelize.query(DELETE_STORED_EVENTS, { bind: [id], transaction });
+  await models.Review.update({ comment: null }, { where: { jobId: jobIds }, transaction });
   await (account.role === 'client'
     ? eraseClientData(tx, account, jobIds)
     : eraseNotaryData(tx, account));
@@ -101,28 +101,5 @@ export async function eraseAccount(tx, account, retainedPayoutAccountId) {
       deletedAt: clock.now(),
     },
     { transaction },
-  );
-}
-
-/** Erases the chat content of deleted accounts that was retained for a dispute. */
-export async function purgeRetainedChats(context) {
-  const chats = await context.models.Chat.findAll({
-    where: { purgeAt: { [Op.lte]: context.clock.now() } },
-    include: 'job',
-  });
-  await processEach(context, chats, ({ job }) =>
-    runTransaction(context, async (tx) => {
-      const { models, transaction } = tx;
-      const deletedUsers = await models.User.findAll({
-        where: { id: [job.clientId, job.notaryId], deletedAt: { [Op.ne]: null } },
-        transaction,
-      });
-      await eraseChatContent(
-        tx,
-        deletedUsers.map(({ id }) => id),
-        job.id,
-      );
-      await models.Chat.update({ purgeAt: null }, { where: { jobId: job.id }, transaction });
-    }),
   );
 }

@@ -37,14 +37,15 @@ export async function listCases({ models }) {
   }));
 }
 
-/** The evidence for a ruling: the job with its timeline, chat and payments. */
+/** The evidence for a ruling: the job with its timeline, chat, documents and payments. */
 export async function readCaseFile(context, jobId) {
-  const { JobEvent, Message, Payment } = context.models;
+  const { JobEvent, Message, Payment, SharedDoc } = context.models;
   const where = { jobId };
   return {
     job: await findJob(context, jobId),
     events: await JobEvent.findAll({ where, order: ['id'] }),
     messages: await Message.findAll({ where, order: ['seq'] }),
+    documents: await SharedDoc.findAll({ where, order: ['uploadedAt'] }),
     payments: await Payment.findAll({
       where,
       order: ['createdAt'],

@@ -2,7 +2,7 @@ import { BOOKED_STATUSES } from '@embossa/domain/catalog.js';
 import { runTransaction } from '../../database/transactions.js';
 import { NotFoundError } from '../../errors.js';
 import { endSessions } from '../accounts/sessions.js';
-import { findUser, lockUser } from '../accounts/users.js';
+import { findUser, lockExistingAccount, lockUser } from '../accounts/users.js';
 import { deleteFileRows, deleteFiles } from '../files/cleanup.js';
 import { canTakeAction, lockJob, OPERATOR } from '../jobs/actions.js';
 import { applyCancellation } from '../jobs/cancel.js';
@@ -14,7 +14,11 @@ const REPORT_TARGETS = {
     readContent: ({ models }, id) =>
       models.Job.findByPk(id, { attributes: ['documentType', 'notes', 'status'] }),
     async removeContent(tx, id) {
+      const { models, transaction } = tx;
       const job = await lockJob(tx, id);
+      // Notaries who offered can still open a cancelled job, and notifications quote its type.
+      await job.update({ documentType: job.documentCategory, notes: null }, { transaction });
+      await models.Notification.destroy({ where: { jobId: id }, transaction });
       if (canTakeAction(tx, job, OPERATOR, 'terminate'))
         await applyCancellation(tx, job, OPERATOR, 'terminate', {
           cancelReason: 'operator_cancelled',
@@ -46,8 +50,13 @@ const REPORT_TARGETS = {
     async removeContent(tx, id) {
       const { models, transaction } = tx;
       const message = await models.Message.findByPk(id, { transaction });
-      await message?.destroy({ transaction });
-      if (message?.attachmentPath)
+      if (!message) return;
+      await message.destroy({ transaction });
+      await models.Notification.destroy({
+        where: { jobId: message.jobId, actorId: message.senderId, type: 'message' },
+        transaction,
+      });
+      if (message.attachmentPath)
         await deleteFileRows(tx, models.SharedDoc, {
           filePath: message.attachmentPath,
           uploaderId: message.senderId,
@@ -83,8 +92,7 @@ export const resolveReport = (context, reportId, { removeContent }) =>
   });
 
 async function setSuspension(tx, userId, suspendedAt) {
-  const account = await lockUser(tx, userId);
-  if (!account || account.deletedAt) throw new NotFoundError('account');
+  const account = await lockExistingAccount(tx, userId);
   return account.update({ suspendedAt, pushToken: null }, { transaction: tx.transaction });
 }
 
@@ -99,4 +107,12 @@ export const suspendAccount = (context, userId) =>
 export const reinstateAccount = (context, userId) =>
   runTransaction(context, async (tx) => {
     await setSuspension(tx, userId, null);
+  });
+
+/** `contact` is `{ phone }` or `{ email }`. It matches at most one account of each role. */
+export const findAccounts = ({ models }, contact) =>
+  models.User.findAll({
+    attributes: ['id', 'role', 'displayName', 'createdAt', 'suspendedAt', 'deletionRequestedAt'],
+    where: contact,
+    order: ['role'],
   });
