@@ -29,14 +29,22 @@ export async function removeIfUnreferenced({ models, storage }, filePath) {
     models.User.count({ where: { photoPath: filePath } }),
   ]);
   if (referenceCounts.every((count) => count === 0)) await storage.removeFiles([filePath]);
+  await storage.clearPendingMarker(filePath);
 }
 
-/** Removes partial uploads left by a crashed process. File times follow the system clock. */
-export async function removeStaleUploads({ storage }) {
-  for (const name of await readdir(storage.incomingDirectory)) {
-    const path = join(storage.incomingDirectory, name);
-    const stats = statSync(path, { throwIfNoEntry: false });
-    if (stats && hasPassed(addHours(stats.mtime, STALE_UPLOAD_HOURS), Date.now()))
-      await rm(path, { force: true });
-  }
+// File times follow the system clock.
+async function listStaleNames(directory) {
+  return (await readdir(directory)).filter((name) => {
+    const stats = statSync(join(directory, name), { throwIfNoEntry: false });
+    return stats && hasPassed(addHours(stats.mtime, STALE_UPLOAD_HOURS), Date.now());
+  });
+}
+
+/** Removes what a crashed process left: partial uploads, and stored files that never got a row. */
+export async function removeStaleUploads(context) {
+  const { incomingDirectory, pendingDirectory } = context.storage;
+  for (const name of await listStaleNames(incomingDirectory))
+    await rm(join(incomingDirectory, name), { force: true });
+  for (const name of await listStaleNames(pendingDirectory))
+    await removeIfUnreferenced(context, decodeURIComponent(name));
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, rename, rm } from 'node:fs/promises';
+import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 export const PHOTOS_DIRECTORY = 'photos';
@@ -15,22 +15,30 @@ async function flushToDisk(path) {
   }
 }
 
-/** A stored file's `filePath` is relative to `rootDirectory` and never derived from user input. */
+/**
+ * A stored file's `filePath` is relative to `rootDirectory` and never derived from user input. From
+ * `saveFile` until `clearPendingMarker`, an empty file in `pendingDirectory` is named after it
+ * (URI-encoded), so that a file whose row was never committed can be found after a crash.
+ */
 export async function createFileStorage(rootDirectory) {
   const resolvePath = (filePath) => join(rootDirectory, filePath);
-  for (const directory of ['incoming', PHOTOS_DIRECTORY, DOCUMENTS_DIRECTORY]) {
+  const resolveMarkerPath = (filePath) => resolvePath(`pending/${encodeURIComponent(filePath)}`);
+  for (const directory of ['incoming', 'pending', PHOTOS_DIRECTORY, DOCUMENTS_DIRECTORY]) {
     await mkdir(resolvePath(directory), { recursive: true, mode: 0o700 });
   }
 
   return {
     rootDirectory,
     incomingDirectory: resolvePath('incoming'),
+    pendingDirectory: resolvePath('pending'),
     async saveFile(sourcePath, directory) {
       const filePath = `${directory}/${randomUUID()}`;
       const sizeBytes = await flushToDisk(sourcePath);
+      await writeFile(resolveMarkerPath(filePath), '');
       await rename(sourcePath, resolvePath(filePath));
       return { filePath, sizeBytes };
     },
+    clearPendingMarker: (filePath) => rm(resolveMarkerPath(filePath), { force: true }),
     removeFiles: (filePaths) =>
       Promise.all(filePaths.map((filePath) => rm(resolvePath(filePath), { force: true }))),
   };

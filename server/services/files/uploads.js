@@ -68,7 +68,10 @@ const createUploadStore = (rules) => async (context, upload, saveRow) => {
   try {
     return await runTransaction(context, (tx) => saveRow(tx, { ...stored, mime }));
   } finally {
-    await removeIfUnreferenced(context, stored.filePath);
+    // A failure here must not hide the outcome of the transaction. removeStaleUploads repeats it.
+    await removeIfUnreferenced(context, stored.filePath).catch((error) =>
+      context.logger.warn({ err: error }, 'upload cleanup failed'),
+    );
   }
 };
 

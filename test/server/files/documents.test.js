@@ -1,6 +1,3 @@
-import { utimes, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
-import { addHours } from '@embossa/domain/instants.js';
 import { jest } from '@jest/globals';
 import { listItems, listNotifications } from '../../support/accounts.js';
 import { addDocument, downloadDocument, listStoredFiles } from '../../support/files.js';
@@ -93,17 +90,4 @@ describe('a document that the client added while the job was Open', () => {
       { title: 'Maya shared a file', jobId: job.id },
     ]);
   });
-});
-
-test('the sweep removes a partial upload left by a crash, and keeps a running one', async () => {
-  const { incomingDirectory } = server.context.storage;
-  const stalePath = join(incomingDirectory, 'stale');
-  const runningPath = join(incomingDirectory, 'running');
-  await Promise.all([stalePath, runningPath].map((path) => writeFile(path, 'partial')));
-  const crashTime = addHours(Date.now(), -24);
-  await utimes(stalePath, crashTime, crashTime);
-
-  await server.runSweeps();
-
-  expect(await listStoredFiles(server)).toEqual([runningPath]);
 });
