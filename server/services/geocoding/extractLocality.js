@@ -1,6 +1,8 @@
 import { findStateCode, trimSeparators, UNIT_DESIGNATOR } from './addressText.js';
 import { listCityZips } from './zipTable.js';
 
+// No city or state has a longer name.
+const NAME_MAX_WORDS = 7;
 // State codes that are also written for court, northeast, way, lane, alley, floor and company.
 const STREET_LIKE_CODE = /^([Cc][Tt]|[Nn]\.? ?[Ee]|Wy|La|Al|Fl|Co)\.?$/;
 const QUADRANT = /^n\.? ?e\.?$/i;
@@ -20,13 +22,14 @@ const INCOMPLETE_NAME =
 
 const createStreetOnly = (street) => ({ street, state: null, cityZips: [] });
 
-/** Every way to split the last comma-separated segment of `text`, longest suffix first. */
+/** Every way to split a name off the last comma-separated segment of `text`, longest first. */
 function listSuffixes(text) {
   const segmentStart = text.lastIndexOf(',') + 1;
-  return [...text.slice(segmentStart).matchAll(/\S+/g)].map((word, wordIndex) => ({
+  const words = [...text.slice(segmentStart).matchAll(/\S+/g)];
+  return words.slice(-NAME_MAX_WORDS).map((word) => ({
     suffix: text.slice(segmentStart + word.index),
     rest: trimSeparators(text.slice(0, segmentStart + word.index)),
-    isWholeSegment: wordIndex === 0,
+    isWholeSegment: word === words[0],
   }));
 }
 
