@@ -1,16 +1,27 @@
 import pg from 'pg';
 import { Sequelize } from 'sequelize';
 import { defineModels } from '../models/index.js';
+import {
+  createStatementRunner,
+  createTypeParsers,
+  STATEMENT_SESSION_SETTINGS,
+} from './statements.js';
 
 const POOL_SIZE = 8;
 const CONNECT_TIMEOUT_MS = 10_000;
+// Without this limit, a server host that vanished would hold its row locks for hours.
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
+// Detects a connection that died without a reset, which an idle LISTEN would never notice.
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
-function createPool(connectionString, logger, types) {
+function createPool(connectionString, logger, options) {
   const pool = new pg.Pool({
     connectionString,
-    types,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    ...options,
   });
   // Without listeners on both the pool and its clients, a dropped connection ends the process.
   const logError = (error) => logger.warn({ err: error }, 'database connection lost');
@@ -19,22 +30,20 @@ function createPool(connectionString, logger, types) {
   return pool;
 }
 
-// Matches the models: counts and ratings as numbers, dates as "YYYY-MM-DD".
-function createTypeParsers() {
-  const types = new pg.TypeOverrides();
-  types.setTypeParser(pg.types.builtins.INT8, Number);
-  types.setTypeParser(pg.types.builtins.NUMERIC, Number);
-  types.setTypeParser(pg.types.builtins.DATE, String);
-  return types;
-}
-
 export function connectDatabase(databaseUrl, logger) {
   const sequelize = new Sequelize(databaseUrl, {
     logging: false,
     pool: { max: POOL_SIZE, acquire: CONNECT_TIMEOUT_MS },
+    dialectOptions: {
+      keepAlive: true,
+      idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    },
     define: { timestamps: false },
   });
-  const statementPool = createPool(databaseUrl, logger, createTypeParsers());
+  const statementPool = createPool(databaseUrl, logger, {
+    types: createTypeParsers(),
+    onConnect: (client) => client.query(STATEMENT_SESSION_SETTINGS),
+  });
   const libraryPool = createPool(databaseUrl, logger);
 
   return {
@@ -42,9 +51,7 @@ export function connectDatabase(databaseUrl, logger) {
     models: defineModels(sequelize),
     /** For the task queue, the socket adapter and the rate limiter. */
     libraryPool,
-    /** Runs `{ name, text }` as a prepared statement, which Sequelize can't do. */
-    runStatement: async (statement, values) =>
-      (await statementPool.query({ ...statement, values })).rows,
+    runStatement: createStatementRunner(statementPool),
     closeDatabase: () => Promise.all([sequelize.close(), statementPool.end(), libraryPool.end()]),
   };
 }

@@ -26,7 +26,11 @@ const createHeaderMiddleware = ({ allowedOrigins }) =>
   });
 
 const createCorsMiddleware = ({ allowedOrigins }) =>
-  cors({ origin: allowedOrigins, maxAge: PREFLIGHT_CACHE_SECONDS });
+  cors({
+    origin: allowedOrigins,
+    maxAge: PREFLIGHT_CACHE_SECONDS,
+    exposedHeaders: ['Retry-After', 'X-Request-Id'],
+  });
 
 const createAdmissionMiddleware =
   ({ config, rateLimiters }) =>

@@ -50,6 +50,7 @@ CREATE TABLE notary_profiles (
   CHECK (("ratingAvg" IS NULL) = ("ratingCount" = 0))
 );
 CREATE INDEX ON notary_profiles USING gist (position);
+CREATE INDEX notaries_by_centroid ON notary_profiles ("baseLat", "baseLng", "userId");
 CREATE INDEX ON users ("createdAt", id) WHERE role = 'notary';
 
 CREATE TABLE credential_docs (
@@ -109,3 +110,5 @@ CREATE TABLE reports (
   "resolvedAt" timestamptz(3)
 );
 CREATE INDEX ON reports ("reporterId");
+CREATE INDEX ON reports ("reportedUserId");
+CREATE INDEX ON reports ("createdAt") WHERE "resolvedAt" IS NULL;

@@ -11,7 +11,6 @@ CREATE TABLE jobs (
   zip char(5) NOT NULL,
   lat float8 NOT NULL,
   lng float8 NOT NULL,
-  position cube NOT NULL GENERATED ALWAYS AS (to_unit_position(lat, lng)) STORED,
   "timeZone" text NOT NULL,
   "windowStart" timestamptz(3) NOT NULL,
   "windowEnd" timestamptz(3) NOT NULL,
@@ -48,12 +47,13 @@ CREATE TABLE jobs (
   CHECK (("cancelReason" IS NOT NULL) = (status = 'cancelled')),
   CHECK (("proposedAppointmentAt" IS NULL) = ("proposedBy" IS NULL))
 );
-CREATE INDEX jobs_open_by_position ON jobs USING gist (position) WHERE status = 'open';
+CREATE INDEX jobs_open_by_centroid ON jobs (lat, lng, id, "documentCategory") WHERE status = 'open';
 CREATE INDEX jobs_open_by_age ON jobs ("createdAt", id) WHERE status = 'open';
 CREATE INDEX jobs_active_by_window_end ON jobs (status, "windowEnd") WHERE status IN ('open', 'scheduled', 'in_progress');
 CREATE INDEX jobs_by_notary ON jobs ("notaryId", status) WHERE "notaryId" IS NOT NULL;
 CREATE INDEX jobs_by_reminder ON jobs ("nextReminderAt") WHERE "nextReminderAt" IS NOT NULL;
 CREATE INDEX jobs_unpaid ON jobs ("appointmentAt") WHERE "isPaymentDue";
+CREATE INDEX jobs_disputed ON jobs ("appointmentAt") WHERE "disputeStatus" = 'open';
 CREATE INDEX jobs_completed_prices ON jobs ("documentCategory", mode, zip) INCLUDE ("priceCents")
   WHERE status = 'completed';
 

@@ -24,7 +24,7 @@ function createCityKey(city, state) {
   return `${words.map((word) => CITY_ABBREVIATIONS.get(word) ?? word).join('')},${state}`;
 }
 
-const ZIP_RECORDS = parse(readFileSync(new URL('../../data/zips.csv', import.meta.url)), {
+export const ZIP_RECORDS = parse(readFileSync(new URL('../../data/zips.csv', import.meta.url)), {
   from: 2,
 }).map(([zip, city, state, lat, lng, timeZone]) => ({
   zip,

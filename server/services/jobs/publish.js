@@ -1,13 +1,51 @@
+import { randomUUID } from 'node:crypto';
 import { DEFAULT_LANGUAGE, getDocumentCategory } from '@embossa/domain/catalog.js';
 import { getNextReminderTime } from '@embossa/domain/deadlines.js';
 import { findWindowError } from '@embossa/domain/jobWindow.js';
-import { runTransaction } from '../../database/transactions.js';
-import { FieldError } from '../../errors.js';
-import { InactiveAccountError, lockOwnAccount } from '../accounts/users.js';
+import { defineStatement } from '../../database/statements.js';
+import { ApiError, ConflictError, FieldError, UnauthenticatedError } from '../../errors.js';
+import { InactiveAccountError } from '../accounts/users.js';
 import { geocodeAddress } from '../geocoding/geocode.js';
-import { enqueueTask } from '../queue.js';
-import { emitJobChange } from './actions.js';
+import { buildEnqueueSql } from '../queue.js';
+import { DETAIL_COLUMNS } from './columns.js';
 import { readJobDetail } from './detail.js';
+
+// One statement, and so one transaction and one round trip. FOR SHARE waits for lockUser, so an
+// account can't gain a job while it is being closed. With no job inserted, only `client` is set.
+const INSERT_JOB = defineStatement(
+  'insert-job',
+  `WITH client AS (
+    SELECT id, "displayName", "photoPath", "isActive", "suspendedAt", "deletedAt"
+    FROM users WHERE id = $clientId FOR SHARE
+  ), j AS (
+    INSERT INTO jobs (id, "clientId", "idempotencyKey", "documentType", "documentCategory", mode, address,
+      city, state, zip, lat, lng, "timeZone", "windowStart", "windowEnd", "signerCount", "witnessCount",
+      language, "arrivalDetails", notes, "budgetCents", "nextReminderAt", "createdAt")
+    SELECT $id, $clientId, $idempotencyKey, $documentType, $documentCategory, $mode, $address,
+      $city, $state, $zip, $lat, $lng, $timeZone, $windowStart, $windowEnd, $signerCount, $witnessCount,
+      $language, $arrivalDetails, $notes, $budgetCents, $nextReminderAt, $createdAt
+    FROM client WHERE "isActive"
+    ON CONFLICT ("clientId", "idempotencyKey") DO NOTHING RETURNING *
+  ), event AS (
+    INSERT INTO job_events ("jobId", type, "actorId", "actorRole", "createdAt")
+    SELECT id, 'posted', "clientId", 'client', "createdAt" FROM j RETURNING *
+  )
+  SELECT ${DETAIL_COLUMNS}, to_json(client) AS client, (SELECT json_agg(event) FROM event) AS events,
+    (SELECT task.id FROM j, ${buildEnqueueSql('announceJob', "json_build_object('jobId', j.id)")} task) AS "taskId"
+  FROM client LEFT JOIN j ON true`,
+);
+
+// The rest of what readJobDetail would return for a new job.
+const NO_ACTIVITY = {
+  notary: null,
+  offers: [],
+  payment: null,
+  payout: null,
+  documents: [],
+  completion: null,
+  review: null,
+  isBlocked: false,
+};
 
 export function assertValidWindow(window, now) {
   const error = findWindowError(window, now);
@@ -20,43 +58,40 @@ export const deriveJobColumns = ({ documentType, mode, address }) => ({
   ...geocodeAddress(address, { requireStreet: mode === 'mobile' }),
 });
 
+async function createJob(context, user, input, idempotencyKey) {
+  const now = context.clock.now();
+  const derivedColumns = deriveJobColumns(input);
+  assertValidWindow(input, now);
+  const [job] = await context.runStatement(INSERT_JOB, {
+    witnessCount: 0,
+    language: DEFAULT_LANGUAGE,
+    ...input,
+    ...derivedColumns,
+    id: randomUUID(),
+    clientId: user.id,
+    idempotencyKey,
+    nextReminderAt: getNextReminderTime({ status: 'open', windowStart: input.windowStart }, now),
+    createdAt: now,
+  });
+  if (job.client.deletedAt || job.client.suspendedAt) throw new UnauthenticatedError();
+  if (!job.client.isActive) throw new InactiveAccountError();
+  if (!job.id) throw new ConflictError('duplicate_job', 'This job has already been published.');
+
+  context.realtime.emitToUsers([user.id], 'job:status', { jobId: job.id, status: job.status });
+  return { ...job, ...NO_ACTIVITY };
+}
+
 /** Returns the job's detail. A repeated `idempotencyKey` returns the first job. */
 export async function publishJob(context, user, input, idempotencyKey) {
-  const { id } = await runTransaction(context, async (tx) => {
-    const { clock, models, transaction } = tx;
-    const client = await lockOwnAccount(tx, user);
+  try {
+    return await createJob(context, user, input, idempotencyKey);
+  } catch (error) {
+    // A repeat may be refused before its key is compared, as when its window is now too soon.
     const existing =
       idempotencyKey &&
-      (await models.Job.findOne({ where: { clientId: user.id, idempotencyKey }, transaction }));
-    if (existing) return existing;
-    if (!client.isActive) throw new InactiveAccountError();
-
-    const now = clock.now();
-    const columns = {
-      witnessCount: 0,
-      language: DEFAULT_LANGUAGE,
-      ...input,
-      ...deriveJobColumns(input),
-      status: 'open',
-    };
-    assertValidWindow(input, now);
-    const job = await models.Job.create(
-      {
-        ...columns,
-        clientId: user.id,
-        idempotencyKey,
-        nextReminderAt: getNextReminderTime(columns, now),
-        createdAt: now,
-      },
-      { transaction },
-    );
-    await models.JobEvent.create(
-      { jobId: job.id, type: 'posted', actorId: user.id, actorRole: user.role, createdAt: now },
-      { transaction },
-    );
-    await enqueueTask(tx, 'announceJob', { jobId: job.id });
-    emitJobChange(tx, job);
-    return job;
-  });
-  return readJobDetail(context, user, id);
+      error instanceof ApiError &&
+      (await context.models.Job.findOne({ where: { clientId: user.id, idempotencyKey } }));
+    if (!existing) throw error;
+    return readJobDetail(context, user, existing.id);
+  }
 }
