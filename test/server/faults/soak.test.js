@@ -25,8 +25,7 @@ describe(`${JOB_COUNT} jobs with servers killed, connections cut and providers f
   const mapRecords = (getValue) => soak.records.map(getValue).filter(Boolean).sort();
 
   it('crash no process', () => {
-    // A process that was still running when it was killed has no exit code.
-    expect(new Set(soak.exitCodes)).toEqual(new Set([null]));
+    expect(soak.crashReports).toEqual([]);
   });
 
   it('leave both processes able to shut down cleanly', () => {

@@ -34,6 +34,8 @@ describe('SIGTERM', () => {
     await waitForBlockedQuery(deployment.databaseUrl);
     const exit = serverProcess.stop('SIGTERM');
     await waitUntilPortIsClosed();
+    // npm forwards a signal that the process has already received from its group.
+    serverProcess.stop('SIGTERM');
     await releaseLock();
     return exit;
   }

@@ -42,10 +42,13 @@ export async function runSoak(deployment, jobCount) {
   const api = createProxiedApi(deployment, processes);
   const pairs = await Promise.all(Array.from({ length: CONCURRENCY }, () => signUpParties(api)));
   const records = [];
-  const exitCodes = [];
+  const crashReports = [];
 
   async function replaceProcess(processIndex) {
-    exitCodes.push(await processes[processIndex].stop('SIGKILL'));
+    const { stop, logs, errorLines } = processes[processIndex];
+    // Only a process that ended before the signal has an exit code.
+    if ((await stop('SIGKILL')) !== null)
+      crashReports.push(logs.find(({ msg }) => msg === 'shutting down') ?? errorLines);
     processes[processIndex] = await startProcess();
   }
 
@@ -71,5 +74,5 @@ export async function runSoak(deployment, jobCount) {
     }),
   );
   deployment.smsGateway.getStatus = () => 202;
-  return { records, processes, exitCodes };
+  return { records, processes, crashReports };
 }
