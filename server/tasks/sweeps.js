@@ -1,6 +1,6 @@
 import { deleteExpiredCodes } from '../services/accounts/codes.js';
 import { endIdleSessions } from '../services/accounts/sessions.js';
-import { purgeRetainedChats } from '../services/deletion/erase.js';
+import { purgeRetainedChats } from '../services/deletion/jobContent.js';
 import { completeDueDeletions } from '../services/deletion/requests.js';
 import { removeStaleUploads } from '../services/files/cleanup.js';
 import { expireDueJobs } from '../services/jobs/expiry.js';

@@ -2,42 +2,44 @@ import { buildDatabaseUrl, runSql } from '@embossa/dev/server/databases.js';
 import pg from 'pg';
 import { waitUntil } from './waitUntil.js';
 
-const OTHER_CONNECTIONS = `
-  FROM pg_stat_activity
-  WHERE datname = current_database() AND backend_type = 'client backend' AND pid <> pg_backend_pid()`;
+export const IS_BLOCKED = `wait_event_type = 'Lock'`;
+
+const getDatabaseName = (databaseUrl) => new URL(databaseUrl).pathname.slice(1);
+
+// Connects to another database, so that one fault can't end the connection of the next.
+const runMaintenanceSql = (databaseUrl, text, values) =>
+  runSql(buildDatabaseUrl('postgres', databaseUrl), text, values);
+
+const selectConnections = (databaseUrl, expression, condition) =>
+  runMaintenanceSql(
+    databaseUrl,
+    `SELECT ${expression} FROM pg_stat_activity
+     WHERE datname = $1 AND backend_type = 'client backend' AND (${condition})`,
+    [getDatabaseName(databaseUrl)],
+  );
 
 /** Ends the connections to this one database that match the SQL `condition`. Returns their count. */
-export async function terminateConnections(databaseUrl, condition = 'true') {
-  const text = `SELECT pg_terminate_backend(pid) ${OTHER_CONNECTIONS} AND ${condition}`;
-  return (await runSql(databaseUrl, text)).length;
-}
+export const terminateConnections = async (databaseUrl, condition = 'true') =>
+  (await selectConnections(databaseUrl, 'pg_terminate_backend(pid)', condition)).length;
+
+export const waitForBlockedQuery = (databaseUrl) =>
+  waitUntil(async () => (await selectConnections(databaseUrl, 'pid', IS_BLOCKED)).length > 0);
 
 /** Runs `work` while this one database has no connections and refuses new ones. */
 export async function runDuringOutage(databaseUrl, work) {
-  const name = new URL(databaseUrl).pathname.slice(1);
-  const query = (text, values) => runSql(buildDatabaseUrl('postgres', databaseUrl), text, values);
-  const terminateAll = () =>
-    query(
-      `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
-       WHERE datname = $1 AND backend_type = 'client backend'`,
-      [name],
+  const allowConnections = (isAllowed) =>
+    runMaintenanceSql(
+      databaseUrl,
+      `ALTER DATABASE ${getDatabaseName(databaseUrl)} ALLOW_CONNECTIONS ${isAllowed}`,
     );
-  await query(`ALTER DATABASE ${name} ALLOW_CONNECTIONS false`);
+  await allowConnections(false);
   try {
-    await waitUntil(async () => (await terminateAll()).length === 0);
+    await waitUntil(async () => (await terminateConnections(databaseUrl)) === 0);
     return await work();
   } finally {
-    await query(`ALTER DATABASE ${name} ALLOW_CONNECTIONS true`);
+    await allowConnections(true);
   }
 }
-
-export const IS_BLOCKED = `wait_event_type = 'Lock'`;
-
-export const waitForBlockedQuery = (databaseUrl) =>
-  waitUntil(
-    async () =>
-      (await runSql(databaseUrl, `SELECT 1 ${OTHER_CONNECTIONS} AND ${IS_BLOCKED}`)).length,
-  );
 
 /** Runs `lockStatement` in an open transaction, and returns the function that releases its locks. */
 export async function holdLock(databaseUrl, lockStatement) {
