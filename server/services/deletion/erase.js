@@ -5,8 +5,6 @@ import { buildPartyFilter, lockJobs } from '../jobs/actions.js';
 import { eraseUndisputedContent } from './jobContent.js';
 import { findAccountIdToRetain } from './unpaidEarnings.js';
 
-export { purgeRetainedChats } from './jobContent.js';
-
 const DELETED_USER_NAME = 'Deleted account';
 
 // The socket adapter stores a long message while it passes between processes.
