@@ -1,12 +1,12 @@
 import { access, constants, mkdir, readFile } from 'node:fs/promises';
 import { createSecureContext } from 'node:tls';
-import pg from 'pg';
 import { ConfigError } from './config.js';
+import { DatabaseClient } from './database/client.js';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 
 async function checkDatabase({ databaseUrl }) {
-  const client = new pg.Client({
+  const client = new DatabaseClient({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
   });

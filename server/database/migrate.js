@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { Logger, runMigrations } from 'graphile-worker';
-import pg from 'pg';
 import { Umzug } from 'umzug';
+import { DatabaseClient } from './client.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
 
@@ -26,7 +26,7 @@ const createMigrator = (client) =>
 
 /** Applies pending migrations in one transaction. The advisory lock serializes concurrent starts. */
 export async function migrateDatabase(connectionString) {
-  const client = new pg.Client({ connectionString });
+  const client = new DatabaseClient({ connectionString });
   await client.connect();
   try {
     await client.query("SELECT pg_advisory_lock(hashtext('embossa.migrations'))");
