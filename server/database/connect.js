@@ -1,6 +1,7 @@
 import pg from 'pg';
 import { Sequelize } from 'sequelize';
 import { defineModels } from '../models/index.js';
+import { DatabaseClient } from './client.js';
 import {
   createStatementRunner,
   createTypeParsers,
@@ -32,6 +33,7 @@ function createPool(connectionString, logger, options) {
 
 export function connectDatabase(databaseUrl, logger) {
   const sequelize = new Sequelize(databaseUrl, {
+    dialectModule: { ...pg, Client: DatabaseClient },
     logging: false,
     pool: { max: POOL_SIZE, acquire: CONNECT_TIMEOUT_MS },
     dialectOptions: {
