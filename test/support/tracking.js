@@ -1,4 +1,5 @@
 import { addMinutes } from '@embossa/domain/instants.js';
+import { listPages } from './accounts.js';
 import { readBody } from './actors.js';
 
 /** POSTs to /jobs/:id/`action`, and returns the supertest request. */
@@ -22,23 +23,8 @@ export async function sweepAt(server, instant, offsetMinutes = 0) {
 
 export const listEventTypes = (job) => job.timeline.map(({ type }) => type);
 
-/** The notifications of `type` in the actor's history, newest first. */
-export async function listNotifications(actor, type) {
-  const { items } = await readBody(actor.get('/me/notifications'));
-  return items.filter((notification) => notification.type === type);
-}
-
-/** Follows nextCursor to the end of a list, and returns every item. */
-export async function readAllPages(actor, path, query) {
-  const items = [];
-  let cursor;
-  do {
-    const page = await readBody(actor.get(path).query({ ...query, cursor }));
-    items.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor);
-  return items;
-}
+export const readAllPages = async (actor, path, query) =>
+  (await listPages(actor, path, query)).flat();
 
 /** Inserts `count` copies of a published job. `buildColumns(index)` gives what differs in each. */
 export async function copyJob({ models }, job, count, buildColumns = () => ({})) {

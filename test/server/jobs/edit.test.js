@@ -1,4 +1,5 @@
 import { addHours, addMinutes } from '@embossa/domain/instants.js';
+import { listNotifications } from '../../support/accounts.js';
 import { createNotary, readBody } from '../../support/actors.js';
 import {
   buildJobInput,
@@ -8,7 +9,7 @@ import {
   readJob,
 } from '../../support/jobs.js';
 import { setUpServer } from '../../support/serverSuite.js';
-import { listEventTypes, listNotifications, readError } from '../../support/tracking.js';
+import { listEventTypes, readError } from '../../support/tracking.js';
 
 const server = setUpServer();
 

@@ -1,5 +1,6 @@
 import { addMinutes } from '@embossa/domain/instants.js';
 import { settleCase } from '@embossa/server/services/operator/cases.js';
+import { listNotifications } from '../../support/accounts.js';
 import {
   createOfferedJob,
   createScheduledJob,
@@ -8,13 +9,7 @@ import {
 } from '../../support/jobs.js';
 import { expectLedger, listOperatorMail } from '../../support/ledger.js';
 import { setUpServer } from '../../support/serverSuite.js';
-import {
-  listNotifications,
-  readError,
-  requestAction,
-  sweepAt,
-  takeAction,
-} from '../../support/tracking.js';
+import { readError, requestAction, sweepAt, takeAction } from '../../support/tracking.js';
 
 const DAY_MINUTES = 24 * 60;
 

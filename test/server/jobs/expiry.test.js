@@ -1,10 +1,10 @@
 import { addMinutes } from '@embossa/domain/instants.js';
+import { listNotifications } from '../../support/accounts.js';
 import { createCaller, createNotary } from '../../support/actors.js';
 import { buildOfferInput, createOfferedJob, readJob } from '../../support/jobs.js';
 import { setUpServer } from '../../support/serverSuite.js';
 import {
   listEventTypes,
-  listNotifications,
   readAllPages,
   readError,
   requestAction,

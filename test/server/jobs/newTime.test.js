@@ -1,8 +1,9 @@
 import { addHours, addMinutes } from '@embossa/domain/instants.js';
+import { listNotifications } from '../../support/accounts.js';
 import { createNotary } from '../../support/actors.js';
 import { createScheduledJob } from '../../support/jobs.js';
 import { setUpServer } from '../../support/serverSuite.js';
-import { listNotifications, readError, requestAction, takeAction } from '../../support/tracking.js';
+import { readError, requestAction, takeAction } from '../../support/tracking.js';
 
 const OLD_TIME = '2027-02-04T16:00:00.000Z';
 const NEW_TIME = '2027-02-06T20:00:00.000Z';

@@ -1,4 +1,5 @@
 import { countMinutesBetween } from '@embossa/domain/instants.js';
+import { listNotifications } from '../../support/accounts.js';
 import {
   createCompletedJob,
   createScheduledJob,
@@ -7,13 +8,7 @@ import {
 } from '../../support/jobs.js';
 import { expectLedger } from '../../support/ledger.js';
 import { setUpServer } from '../../support/serverSuite.js';
-import {
-  listEventTypes,
-  listNotifications,
-  readError,
-  requestAction,
-  takeAction,
-} from '../../support/tracking.js';
+import { listEventTypes, readError, requestAction, takeAction } from '../../support/tracking.js';
 
 const server = setUpServer();
 

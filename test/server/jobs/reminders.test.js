@@ -1,10 +1,11 @@
 import { runSweeps } from '@embossa/dev/demo/index.js';
 import { createDevDependencies, createDevServer } from '@embossa/dev/server/createDevServer.js';
 import { addHours } from '@embossa/domain/instants.js';
+import { listNotifications } from '../../support/accounts.js';
 import { createClient, readBody } from '../../support/actors.js';
 import { createOfferedJob, createScheduledJob, publishJob, readJob } from '../../support/jobs.js';
 import { setUpServer } from '../../support/serverSuite.js';
-import { listNotifications, sweepAt, takeAction } from '../../support/tracking.js';
+import { sweepAt, takeAction } from '../../support/tracking.js';
 
 const DAY_MINUTES = 24 * 60;
 

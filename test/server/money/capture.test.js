@@ -1,7 +1,8 @@
+import { listNotifications } from '../../support/accounts.js';
 import { createScheduledJob, createStartedJob, payForOffer, readJob } from '../../support/jobs.js';
 import { expectLedger, failProviderMethod, listOperatorMail } from '../../support/ledger.js';
 import { setUpServer } from '../../support/serverSuite.js';
-import { listNotifications, sweepAt, takeAction } from '../../support/tracking.js';
+import { sweepAt, takeAction } from '../../support/tracking.js';
 
 const DAY_MINUTES = 24 * 60;
 

@@ -1,9 +1,10 @@
 import { addHours } from '@embossa/domain/instants.js';
+import { listNotifications } from '../../support/accounts.js';
 import { readBody } from '../../support/actors.js';
 import { createCompletedJob, submitProviderPage } from '../../support/jobs.js';
 import { expectLedger, failProviderMethod, setUpPayouts } from '../../support/ledger.js';
 import { setUpServer } from '../../support/serverSuite.js';
-import { listNotifications, readAllPages, sweepAt } from '../../support/tracking.js';
+import { readAllPages, sweepAt } from '../../support/tracking.js';
 
 // A failed transfer is logged as an error.
 const server = setUpServer({ logLevel: 'silent' });

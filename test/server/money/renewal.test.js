@@ -1,4 +1,5 @@
 import { addDays } from '@embossa/domain/instants.js';
+import { listNotifications } from '../../support/accounts.js';
 import { createScheduledJob, payForOffer, readJob } from '../../support/jobs.js';
 import {
   declineRenewal,
@@ -7,7 +8,7 @@ import {
   listOperatorMail,
 } from '../../support/ledger.js';
 import { setUpServer } from '../../support/serverSuite.js';
-import { listNotifications, requestAction, sweepAt, takeAction } from '../../support/tracking.js';
+import { requestAction, sweepAt, takeAction } from '../../support/tracking.js';
 
 const COMPLETION = { journalEntries: 1 };
 

@@ -1,3 +1,4 @@
+import { listNotifications } from '../../support/accounts.js';
 import { createClient, createNotary, readBody } from '../../support/actors.js';
 import {
   buildOfferInput,
@@ -7,7 +8,7 @@ import {
   readJob,
 } from '../../support/jobs.js';
 import { setUpServer } from '../../support/serverSuite.js';
-import { listNotifications, readError, requestAction } from '../../support/tracking.js';
+import { readError, requestAction } from '../../support/tracking.js';
 
 const server = setUpServer();
 let client, notary;

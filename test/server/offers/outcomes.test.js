@@ -1,4 +1,5 @@
 import { addMinutes } from '@embossa/domain/instants.js';
+import { listNotifications } from '../../support/accounts.js';
 import { createNotary, readBody } from '../../support/actors.js';
 import {
   buildOfferInput,
@@ -11,13 +12,7 @@ import {
 } from '../../support/jobs.js';
 import { expectLedger } from '../../support/ledger.js';
 import { setUpServer } from '../../support/serverSuite.js';
-import {
-  listNotifications,
-  readError,
-  requestAction,
-  sweepAt,
-  takeAction,
-} from '../../support/tracking.js';
+import { readError, requestAction, sweepAt, takeAction } from '../../support/tracking.js';
 
 const server = setUpServer();
 let client, notary, job, offer;
