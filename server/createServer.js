@@ -4,6 +4,7 @@ import http from 'node:http';
 import https from 'node:https';
 import { createApp } from './app.js';
 import { closeContext, createContext } from './context.js';
+import { createMessageClasses } from './messageClasses.js';
 import { attachSockets } from './sockets/index.js';
 import { startWorker } from './tasks/worker.js';
 
@@ -11,10 +12,12 @@ import { startWorker } from './tasks/worker.js';
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
 
-const createHttpServer = ({ tls }, app) =>
-  tls
-    ? https.createServer({ cert: readFileSync(tls.certFile), key: readFileSync(tls.keyFile) }, app)
-    : http.createServer(app);
+function createHttpServer({ tls }, app) {
+  const options = createMessageClasses(app);
+  if (!tls) return http.createServer(options, app);
+  const certificate = { cert: readFileSync(tls.certFile), key: readFileSync(tls.keyFile) };
+  return https.createServer({ ...options, ...certificate }, app);
+}
 
 /**
  * Migrates the database and builds the server from `{ config, payments, sms, mail, clock }`.

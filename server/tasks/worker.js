@@ -45,7 +45,8 @@ async function runUntilStopped(context, signal) {
   for (const event of ['worker:getJob:empty', 'job:start'])
     runner.events.once(event, () => (hasPolled = true));
   runner.events.once('worker:getJob:error', () => {
-    if (!hasPolled) stopRunner();
+    // Stopping at once, while its LISTEN is failing too, makes it release that client twice.
+    if (!hasPolled) setTimeout(stopRunner, RESTART_DELAY_MS);
   });
   signal.addEventListener('abort', stopRunner);
   if (signal.aborted) stopRunner();
