@@ -65,6 +65,7 @@ export const endIdleSessions = (context) =>
   );
 
 export async function listEndedSessionIds({ models }, sessionIds) {
+  if (sessionIds.length === 0) return [];
   const sessions = await models.Session.findAll({
     attributes: ['id'],
     where: { id: sessionIds },
