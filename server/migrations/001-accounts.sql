@@ -27,6 +27,8 @@ CREATE TABLE users (
   CHECK ("alertChannel" <> 'email' OR email IS NOT NULL)
 );
 CREATE INDEX ON users ("deletionRequestedAt") WHERE "deletionRequestedAt" IS NOT NULL AND "deletedAt" IS NULL;
+CREATE INDEX users_inactive ON users (id) WHERE NOT "isActive" AND "deletedAt" IS NULL;
+CREATE INDEX users_owed_after_deletion ON users (id) WHERE "retainedPayoutAccountId" IS NOT NULL;
 
 CREATE TABLE notary_profiles (
   "userId" uuid PRIMARY KEY REFERENCES users,

@@ -1,11 +1,17 @@
-// Retries back off exponentially: 25 attempts span about 3 days, and 8 about half an hour. An alert
-// is useless after that.
-const DEFAULT_MAX_ATTEMPTS = 25;
-const MAX_ATTEMPTS_BY_TASK = { deliverAlerts: 8 };
+// Retries back off exponentially: 25 attempts span about 3 days. A lower priority runs first.
+const DEFAULT_OPTIONS = { maxAttempts: 25, priority: 0 };
+const OPTIONS_BY_TASK = {
+  // An alert is useless after the half hour that these attempts span.
+  deliverAlerts: { maxAttempts: 8 },
+  // A burst of new jobs must not delay payments, or alerts about booked jobs.
+  announceJob: { priority: 1 },
+};
 
 /** The SQL expression that queues the task `name` with the JSON expression `payloadSql`. */
-export const buildEnqueueSql = (name, payloadSql) =>
-  `graphile_worker.add_job('${name}', ${payloadSql}, max_attempts := ${MAX_ATTEMPTS_BY_TASK[name] ?? DEFAULT_MAX_ATTEMPTS})`;
+export function buildEnqueueSql(name, payloadSql) {
+  const { maxAttempts, priority } = { ...DEFAULT_OPTIONS, ...OPTIONS_BY_TASK[name] };
+  return `graphile_worker.add_job('${name}', ${payloadSql}, max_attempts := ${maxAttempts}, priority := ${priority})`;
+}
 
 /** Adds a task of tasks/taskList.js to the queue. It commits or rolls back with `tx`. */
 export const enqueueTask = ({ sequelize, transaction }, name, payload) =>

@@ -5,13 +5,16 @@ export const findUser = ({ models, transaction }, userId) =>
   models.User.findByPk(userId, { include: 'notaryProfile', transaction });
 
 /** The row lock that serializes a user's bookings, profile changes, suspension and deletion. */
-export async function lockUser(tx, userId) {
-  const { models, transaction } = tx;
-  await models.User.findByPk(userId, {
+export const lockUserRow = ({ models, transaction }, userId) =>
+  models.User.findByPk(userId, {
     attributes: ['id'],
     transaction,
     lock: transaction.LOCK.NO_KEY_UPDATE,
   });
+
+/** Like findUser, under lockUserRow. */
+export async function lockUser(tx, userId) {
+  await lockUserRow(tx, userId);
   // Read after the lock: a join in the locking query would return the profile from before the wait.
   return findUser(tx, userId);
 }

@@ -3,8 +3,8 @@ import { convertMilesToChord, resolveSearchArea } from './searchArea.js';
 
 const MIN_UUID = '00000000-0000-0000-0000-000000000000';
 
-// As a subquery it is computed once, instead of for every row.
-const CENTER = '(SELECT to_unit_position($lat, $lng))';
+/** As a subquery it is computed once, instead of for every row. */
+export const CENTER = '(SELECT to_unit_position($lat, $lng))';
 
 /**
  * SQL for a page of `rows`, a SELECT with id, lat and lng, by (distance, id). It walks

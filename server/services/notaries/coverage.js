@@ -1,31 +1,33 @@
 import { EARTH_RADIUS_MILES } from '@embossa/domain/distance.js';
 import { SERVICE_RADIUS_MILES } from '@embossa/domain/limits.js';
+import { defineStatement } from '../../database/statements.js';
+import { CENTER } from '../geocoding/areaSearch.js';
 import { convertMilesToChord } from '../geocoding/searchArea.js';
 
-// Notaries who can offer at time $3 and whose own radius covers the point ($1, $2).
+// Notaries who can offer at $now and whose own radius covers ($lat, $lng). Excluding the few
+// inactive accounts is cheaper than joining every notary to users. Deleted ones have no profile.
 const SERVING_NOTARIES = `
-  FROM notary_profiles p JOIN users u ON u.id = p."userId"
-  WHERE p.position <@ cube_enlarge(to_unit_position($1, $2), ${convertMilesToChord(SERVICE_RADIUS_MILES.max)}, 3)
-    AND p.position <-> to_unit_position($1, $2) <= 2 * sin(p."serviceRadiusMiles" / ${2 * EARTH_RADIUS_MILES}::float8)
-    AND u."isActive"
-    AND (p."commissionExpiry" IS NULL OR p."commissionExpiry" >= ($3::timestamptz AT TIME ZONE p."timeZone")::date)`;
+  FROM notary_profiles p
+  WHERE p.position <@ (SELECT cube_enlarge(${CENTER}, ${convertMilesToChord(SERVICE_RADIUS_MILES.max)}, 3))
+    AND p.position <-> ${CENTER} <= 2 * sin(p."serviceRadiusMiles" / ${2 * EARTH_RADIUS_MILES}::float8)
+    AND p."userId" NOT IN (SELECT id FROM users WHERE NOT "isActive" AND "deletedAt" IS NULL)
+    AND (p."commissionExpiry" IS NULL OR p."commissionExpiry" >= ($now::timestamptz AT TIME ZONE p."timeZone")::date)`;
 
-const COUNT_SERVING = {
-  name: 'count-serving-notaries',
-  text: `SELECT count(*) ${SERVING_NOTARIES}`,
-};
+const COUNT_SERVING = defineStatement(
+  'count-serving-notaries',
+  `SELECT count(*) ${SERVING_NOTARIES}`,
+);
 
-const LIST_SERVING = {
-  name: 'list-serving-notaries',
-  text: `
-    SELECT u.id, p."baseLat" AS lat, p."baseLng" AS lng ${SERVING_NOTARIES}
-      AND u.id NOT IN (SELECT "otherId" FROM blocked_pairs WHERE "userId" = $4)`,
-};
+const LIST_SERVING = defineStatement(
+  'list-serving-notaries',
+  `SELECT p."userId" AS id, p."baseLat" AS lat, p."baseLng" AS lng ${SERVING_NOTARIES}
+    AND p."userId" NOT IN (SELECT "otherId" FROM blocked_pairs WHERE "userId" = $clientId)`,
+);
 
 export async function countServingNotaries({ clock, runStatement }, { lat, lng }) {
-  const [{ count }] = await runStatement(COUNT_SERVING, [lat, lng, clock.now()]);
+  const [{ count }] = await runStatement(COUNT_SERVING, { lat, lng, now: clock.now() });
   return count;
 }
 
-export const listServingNotaries = ({ clock, runStatement }, job) =>
-  runStatement(LIST_SERVING, [job.lat, job.lng, clock.now(), job.clientId]);
+export const listServingNotaries = ({ clock, runStatement }, { lat, lng, clientId }) =>
+  runStatement(LIST_SERVING, { lat, lng, clientId, now: clock.now() });

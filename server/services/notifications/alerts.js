@@ -1,59 +1,54 @@
-import { addHours } from '@embossa/domain/instants.js';
 import { NEW_JOB_SMS_PER_DAY, QUIET_HOURS } from '@embossa/domain/limits.js';
-import { toZonedTime } from '@embossa/domain/timeZones.js';
-import { Op } from 'sequelize';
+import { QueryTypes } from 'sequelize';
+import { defineStatement } from '../../database/statements.js';
 import { runTransaction } from '../../database/transactions.js';
-import { lockUser } from '../accounts/users.js';
+import { lockUserRow } from '../accounts/users.js';
 
 // A party can repeat "On my way" or a time proposal at will, and must not flood the other's phone.
 const REPEATED_ALERTS_PER_HOUR = 5;
 
-async function isRepeatLimitReached({ clock, models, transaction }, { userId, jobId, type }) {
-  const sentCount = await models.Notification.count({
-    where: {
-      userId,
-      jobId,
-      type,
-      alertChannel: { [Op.ne]: null },
-      createdAt: { [Op.gt]: addHours(clock.now(), -1) },
-    },
-    transaction,
-  });
-  return sentCount >= REPEATED_ALERTS_PER_HOUR;
-}
+// The conditions below are on the notification `n` and its recipient's rows `u` and `p`.
+const RECIPIENTS = 'users u LEFT JOIN notary_profiles p ON p."userId" = u.id';
 
-async function isNewJobSmsAllowed({ clock, models, transaction }, notary) {
-  const localTime = toZonedTime(clock.now(), notary.notaryProfile.timeZone);
-  if (localTime.hour >= QUIET_HOURS.start || localTime.hour < QUIET_HOURS.end) return false;
-  const sentCount = await models.Notification.count({
-    where: {
-      userId: notary.id,
-      type: 'new_job',
-      alertChannel: 'sms',
-      createdAt: { [Op.gte]: localTime.startOf('day').toJSDate() },
-    },
-    transaction,
-  });
-  return sentCount < NEW_JOB_SMS_PER_DAY;
-}
+const SENT_ALERTS = 'FROM notifications sent WHERE sent."userId" = u.id AND sent.type = n.type';
 
-async function isAlertAllowed(tx, user, notification) {
-  if (user.alertChannel === 'none') return false;
-  if (notification.type !== 'new_job') return !(await isRepeatLimitReached(tx, notification));
-  return user.alertChannel === 'email' || isNewJobSmsAllowed(tx, user);
-}
+const IS_UNDER_REPEAT_LIMIT = `(
+  SELECT count(*) ${SENT_ALERTS} AND sent."jobId" = n."jobId" AND sent."alertChannel" IS NOT NULL
+    AND sent."createdAt" > $now::timestamptz - interval '1 hour') < ${REPEATED_ALERTS_PER_HOUR}`;
+
+const LOCAL_HOUR = 'extract(hour FROM $now::timestamptz AT TIME ZONE p."timeZone")';
+
+const IS_NEW_JOB_SMS_ALLOWED = `
+  ${LOCAL_HOUR} >= ${QUIET_HOURS.end} AND ${LOCAL_HOUR} < ${QUIET_HOURS.start} AND (
+    SELECT count(*) ${SENT_ALERTS} AND sent."alertChannel" = 'sms'
+      AND sent."createdAt" >= date_trunc('day', $now::timestamptz, p."timeZone")) < ${NEW_JOB_SMS_PER_DAY}`;
+
+const IS_SENDABLE = `
+  u.id = n."userId" AND n."alertChannel" IS NULL AND n."readAt" IS NULL AND u."alertChannel" <> 'none'
+  AND CASE WHEN n.type = 'new_job' THEN u."alertChannel" = 'email' OR (${IS_NEW_JOB_SMS_ALLOWED})
+    ELSE ${IS_UNDER_REPEAT_LIMIT} END`;
+
+const LIST_SENDABLE = defineStatement(
+  'list-sendable-alerts',
+  `SELECT n.id, n."userId", n.title, n.body FROM notifications n, ${RECIPIENTS}
+   WHERE n.id = ANY($notificationIds) AND ${IS_SENDABLE}`,
+);
+
+const CLAIM_ALERT = `
+  UPDATE notifications n SET "alertChannel" = u."alertChannel" FROM ${RECIPIENTS}
+  WHERE n.id = $id AND ${IS_SENDABLE} RETURNING u."alertChannel", u.phone, u.email`;
 
 // Records the channel before sending, under the user's lock, so that concurrent tasks neither
 // repeat an alert nor exceed a limit. Returns the recipient, or null to send nothing.
-const claimAlert = (context, notification) =>
+const claimAlert = (context, { id, userId }) =>
   runTransaction(context, async (tx) => {
-    const user = await lockUser(tx, notification.userId);
-    if (!(await isAlertAllowed(tx, user, notification))) return null;
-    const [claimedCount] = await tx.models.Notification.update(
-      { alertChannel: user.alertChannel },
-      { where: { id: notification.id, alertChannel: null }, transaction: tx.transaction },
-    );
-    return claimedCount > 0 ? user : null;
+    await lockUserRow(tx, userId);
+    return tx.sequelize.query(CLAIM_ALERT, {
+      bind: { id, now: tx.clock.now() },
+      type: QueryTypes.SELECT,
+      plain: true,
+      transaction: tx.transaction,
+    });
   });
 
 async function deliverAlert(context, notification) {
@@ -77,8 +72,10 @@ async function deliverAlert(context, notification) {
 
 /** Sends urgent notifications by SMS or mail to those who don't have the app in the foreground. */
 export async function deliverAlerts(context, { notificationIds }) {
-  const notifications = await context.models.Notification.findAll({
-    where: { id: notificationIds, alertChannel: null, readAt: null },
+  // Most of a fan-out is over its daily limit, so it is filtered here before any lock is taken.
+  const notifications = await context.runStatement(LIST_SENDABLE, {
+    notificationIds,
+    now: context.clock.now(),
   });
   if (notifications.length === 0) return;
   const onlineUserIds = await context.realtime.findOnlineUserIds(

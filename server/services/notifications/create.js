@@ -1,6 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { enqueueTask } from '../queue.js';
 
 const ALERT_BATCH_SIZE = 100;
+
+// bulkCreate would block the event loop while it builds thousands of model instances.
+const INSERT_NOTIFICATIONS =
+  'INSERT INTO notifications SELECT * FROM json_populate_recordset(NULL::notifications, $1)';
 
 /**
  * Stores `{ userId, type, title, body, jobId?, actorId?, isUrgent? }` items and emits them once `tx`
@@ -8,12 +13,13 @@ const ALERT_BATCH_SIZE = 100;
  */
 export async function createNotifications(tx, items) {
   if (items.length === 0) return;
-  const { clock, models, transaction } = tx;
+  const { clock, sequelize, transaction } = tx;
   const createdAt = clock.now();
-  const notifications = await models.Notification.bulkCreate(
-    items.map((item) => ({ ...item, createdAt })),
-    { transaction, returning: false },
-  );
+  const notifications = items.map((item) => ({ id: randomUUID(), createdAt, ...item }));
+  await sequelize.query(INSERT_NOTIFICATIONS, {
+    bind: [JSON.stringify(notifications)],
+    transaction,
+  });
   tx.runAfterCommit(({ realtime }) => notifications.forEach(realtime.emitNotification));
 
   const urgentIds = notifications.filter((_, index) => items[index].isUrgent).map(({ id }) => id);
