@@ -22,7 +22,6 @@ function defineAssociations(models) {
   User.hasOne(NotaryProfile, { as: 'notaryProfile', foreignKey: 'userId' });
   NotaryProfile.hasMany(CredentialDoc, { as: 'credentials', foreignKey: 'notaryId' });
   Block.belongsTo(User, { as: 'blocked', foreignKey: 'blockedId' });
-  Job.belongsTo(Offer, { as: 'acceptedOffer', foreignKey: 'acceptedOfferId' });
   Job.hasOne(Completion, { as: 'completion', foreignKey: 'jobId' });
   Offer.belongsTo(Job, { as: 'job', foreignKey: 'jobId' });
   Review.belongsTo(User, { as: 'client', foreignKey: 'clientId' });

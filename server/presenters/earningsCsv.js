@@ -1,5 +1,4 @@
 import { formatDecimal } from '@embossa/domain/money.js';
-import { getLocalDate } from '@embossa/domain/timeZones.js';
 import { stringify } from 'csv-stringify/sync';
 
 const COLUMNS = [
@@ -14,23 +13,23 @@ const COLUMNS = [
   'Payout status',
 ];
 
-const buildRow = ({ job, amountCents, earnedAt, status }, timeZone) => [
-  getLocalDate(earnedAt, timeZone),
-  job.documentType,
-  job.city,
-  job.state,
-  job.completion.journalEntries,
-  formatDecimal(amountCents - job.acceptedOffer.travelCents),
-  formatDecimal(job.acceptedOffer.travelCents),
-  formatDecimal(amountCents),
-  status,
+const buildRow = (payout) => [
+  payout.earnedDate,
+  payout.documentType,
+  payout.city,
+  payout.state,
+  payout.journalEntries,
+  formatDecimal(payout.amountCents - payout.travelCents),
+  formatDecimal(payout.travelCents),
+  formatDecimal(payout.amountCents),
+  payout.status,
 ];
 
 /** The byte order mark makes Excel read UTF-8, and escape_formulas keeps users' text inert. */
-export const presentEarningsCsv = ({ payouts, timeZone }, year) => ({
+export const presentEarningsCsv = (payouts, year) => ({
   name: `embossa-earnings-${year}.csv`,
   mime: 'text/csv',
-  content: stringify([COLUMNS, ...payouts.map((payout) => buildRow(payout, timeZone))], {
+  content: stringify([COLUMNS, ...payouts.map(buildRow)], {
     bom: true,
     escape_formulas: true,
     record_delimiter: 'windows',

@@ -1,5 +1,4 @@
-import { parseZonedTime, toZonedTime } from '@embossa/domain/timeZones.js';
-import { Op } from 'sequelize';
+import { toZonedTime } from '@embossa/domain/timeZones.js';
 import { findNewestFirst } from '../../database/pagination.js';
 
 const CHART_WEEK_COUNT = 8;
@@ -24,6 +23,18 @@ const READ_TOTALS = {
          SELECT date_trunc('week', "localTime")::date AS week, sum("amountCents") AS cents
          FROM earned WHERE "localTime" >= $4::date GROUP BY week) weeks) AS "centsByWeek"
     FROM earned`,
+};
+
+const LIST_YEAR_PAYOUTS = {
+  name: 'list-year-payouts',
+  text: `
+    SELECT "earnedDate", payouts."amountCents", payouts.status, j."documentType", j.city, j.state,
+      c."journalEntries", o."travelCents"
+    FROM payouts JOIN jobs j ON j.id = payouts."jobId" JOIN offers o ON o.id = j."acceptedOfferId"
+      JOIN completions c ON c."jobId" = j.id JOIN notary_profiles p ON p."userId" = $1,
+      date("earnedAt" AT TIME ZONE p."timeZone") "earnedDate"
+    WHERE payouts."notaryId" = $1 AND extract(year FROM "earnedDate") = $2
+    ORDER BY "earnedAt"`,
 };
 
 const findTimeZone = async ({ models }, user) =>
@@ -58,19 +69,6 @@ export const listPayouts = ({ models }, user, { cursor }) =>
     include: 'job',
   });
 
-export async function listYearPayouts(context, user, year) {
-  const timeZone = await findTimeZone(context, user);
-  const yearStart = parseZonedTime(`${year}-01-01`, timeZone);
-  const payouts = await context.models.Payout.findAll({
-    where: {
-      notaryId: user.id,
-      earnedAt: {
-        [Op.gte]: yearStart.toJSDate(),
-        [Op.lt]: yearStart.plus({ years: 1 }).toJSDate(),
-      },
-    },
-    include: { association: 'job', include: ['acceptedOffer', 'completion'] },
-    order: ['earnedAt'],
-  });
-  return { payouts, timeZone };
-}
+/** The payouts earned in `year`, each with its `earnedDate` in the notary's time zone. */
+export const listYearPayouts = ({ runStatement }, user, year) =>
+  runStatement(LIST_YEAR_PAYOUTS, [user.id, year]);
