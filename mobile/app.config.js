@@ -1,11 +1,12 @@
 const BRAND_NAVY = '#0E1D3B';
 const APP_ID = 'app.embossa';
 
-const { EXPO_PUBLIC_API_URL = '', GOOGLE_MAPS_API_KEY, NODE_ENV } = process.env;
+const serverUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
+const googleMapsKey = process.env.GOOGLE_MAPS_API_KEY;
 
-if (NODE_ENV === 'production' && !EXPO_PUBLIC_API_URL.startsWith('https://')) {
+if (process.env.NODE_ENV === 'production' && !serverUrl.startsWith('https://')) {
   throw new Error(
-    `A release build needs an https:// EXPO_PUBLIC_API_URL, but it is "${EXPO_PUBLIC_API_URL}".`,
+    `A release build needs an https:// EXPO_PUBLIC_API_URL, but it is "${serverUrl}".`,
   );
 }
 
@@ -24,7 +25,7 @@ export default {
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_NAVY },
   },
-  extra: { hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY) },
+  extra: { hasGoogleMapsKey: Boolean(googleMapsKey) },
   plugins: [
     [
       'expo-splash-screen',
@@ -52,7 +53,7 @@ export default {
     ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_NAVY }],
-    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
+    ['react-native-maps', { androidGoogleMapsApiKey: googleMapsKey }],
     '@react-native-community/datetimepicker',
   ],
 };

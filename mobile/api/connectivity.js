@@ -28,6 +28,7 @@ export function monitorConnectivity({ serverUrl, network }, setOnline) {
     if (!isServerReachable) probeTimer = setTimeout(probeServer, PROBE_INTERVAL_MS);
   }
 
+  publishState();
   configureApi({ onNetworkError: probeServer });
   const unsubscribe = network.subscribe((isConnected) => {
     isDeviceConnected = isConnected;

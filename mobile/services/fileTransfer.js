@@ -10,7 +10,7 @@ const PRIVATE_DIRECTORIES = [
   'ImagePicker',
   'ImageManipulator',
 ];
-const UNSAFE_NAME_CHARACTERS = /[/\\:*?"<>|%#[\]]|^\.+/g;
+const UNSAFE_NAME_CHARACTERS = /[/\\:*?"<>|[\]]|^\.+/g;
 
 /** Resolves to `{ status, body }` for any HTTP response with a JSON body. */
 export async function uploadFile({ url, method, headers, file, fields, onProgress, signal }) {

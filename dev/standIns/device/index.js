@@ -7,7 +7,7 @@ import { createPushStandIn } from './push.js';
 import { readSetting, writeSetting } from './settings.js';
 import { WebPage } from './WebPage.js';
 
-const DOWNTOWN_AUSTIN = { lat: 30.267, lng: -97.743 };
+const DOWNTOWN_AUSTIN = { lat: 30.271, lng: -97.743 };
 
 const tokenStore = {
   readSession: async () => readSetting('session'),

@@ -22,14 +22,12 @@ import { useNow } from '../../hooks/useNow.js';
 function ExportButton({ years }) {
   const sheet = useDisclosure();
   const shareFile = useShareEarningsFile();
-  const actions = [...years]
-    .reverse()
-    .map((year) => ({
-      tile: 'document-text-outline',
-      title: `${year} earnings`,
-      detail: 'A CSV with notarial and travel amounts',
-      onPress: () => shareFile.mutate(year),
-    }));
+  const actions = [...years].reverse().map((year) => ({
+    tile: 'document-text-outline',
+    title: `${year} earnings`,
+    detail: 'A CSV with notarial and travel amounts',
+    onPress: () => shareFile.mutate(year),
+  }));
   return (
     <>
       <TextButton variant="label" icon="download-outline" label="Export" onPress={sheet.open} />
