@@ -16,6 +16,10 @@ const SCENARIO_CONCURRENCY = 4;
 const DISCARD_QUEUED_TASKS =
   'SELECT graphile_worker.complete_jobs(array(SELECT id FROM graphile_worker.jobs))';
 
+const LIST_DATA_TABLES = `
+  SELECT format('%I.%I', schemaname, tablename) AS name
+  FROM pg_tables WHERE schemaname IN ('public', 'stand_in') AND tablename <> 'migrations'`;
+
 export async function runSweeps(context) {
   for (const sweep of Object.values({ ...MINUTELY_SWEEPS, ...HOURLY_SWEEPS })) await sweep(context);
 }
@@ -66,10 +70,11 @@ export async function refreshDemo(context) {
 }
 
 export async function clearDemo({ config, realtime, sequelize }) {
+  const [tables] = await sequelize.query(LIST_DATA_TABLES);
+  // One statement, so that foreign keys are checked only at its end. TRUNCATE is far slower here.
   await sequelize.query(
-    'TRUNCATE users, verification_codes, rate_limits, stand_in.holds, stand_in.accounts CASCADE',
+    `WITH ${tables.map(({ name }, index) => `deleted${index} AS (DELETE FROM ${name})`)} SELECT`,
   );
-  await sequelize.query('DROP TABLE IF EXISTS stand_in.seeds');
   await sequelize.query(DISCARD_QUEUED_TASKS);
   realtime.io.local.disconnectSockets(true);
   await rm(config.filesDirectory, { recursive: true, force: true });
