@@ -31,11 +31,29 @@ export async function createRealtime({ publicUrl }, pool, logger) {
     if (userIds.length > 0) io.to(userIds.map(getUserRoom)).emit(event, payload);
   }
 
+  function emitLocalNotifications(deliveries) {
+    for (const { userId, notification } of deliveries) {
+      const room = getUserRoom(userId);
+      if (io.sockets.adapter.rooms.has(room))
+        io.local.to(room).emit('notification:new', notification);
+    }
+  }
+  io.on('notifications', emitLocalNotifications);
+
   return {
     io,
     emitToUsers,
     emitNotification: (notification) =>
       emitToUsers([notification.userId], 'notification:new', presentNotification(notification)),
+    /** Takes one message between processes, however many users are notified. */
+    emitNotifications(notifications) {
+      const deliveries = notifications.map((notification) => ({
+        userId: notification.userId,
+        notification: presentNotification(notification),
+      }));
+      io.serverSideEmit('notifications', deliveries);
+      emitLocalNotifications(deliveries);
+    },
     // A chat that accepts messages is never cancelled, so both parties may see the attachment.
     emitMessage: (job, message) =>
       emitToUsers(

@@ -1,10 +1,13 @@
+import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Logger, parseCronItems, run } from 'graphile-worker';
+import pTimeout from 'p-timeout';
 import { HOURLY_SWEEPS, MINUTELY_SWEEPS } from './sweeps.js';
 import { createTaskList } from './taskList.js';
 
 const WORKER_CONCURRENCY = 4;
 const RESTART_DELAY_MS = 1000;
+const RESULT_WRITE_TIMEOUT_MS = 2000;
 
 // A sweep goes ahead of queued fan-out, and isn't retried because the next one does the same work.
 const buildCronItems = (sweeps, match) =>
@@ -36,22 +39,31 @@ const startRunner = (context) =>
     ]),
   });
 
-async function runUntilStopped(context, signal) {
-  const runner = await startRunner(context);
-  // stop() rejects if the runner has already stopped by itself.
-  const stopRunner = () => runner.stop().catch(() => {});
-  // A runner caches a failure of its first query, and then never gets a task.
+// A runner caches a failure of its first query, and then never gets a task.
+function watchFirstPoll({ events }, onFailure) {
   let hasPolled = false;
   for (const event of ['worker:getJob:empty', 'job:start'])
-    runner.events.once(event, () => (hasPolled = true));
-  runner.events.once('worker:getJob:error', () => {
-    // Stopping at once, while its LISTEN is failing too, makes it release that client twice.
-    if (!hasPolled) setTimeout(stopRunner, RESTART_DELAY_MS);
+    events.once(event, () => (hasPolled = true));
+  events.once('worker:getJob:error', () => {
+    // Stopping it at once, while its LISTEN is failing too, makes it release that client twice.
+    if (!hasPolled) setTimeout(onFailure, RESTART_DELAY_MS);
   });
+}
+
+async function runUntilStopped(context, signal) {
+  const runner = await startRunner(context);
+  const tasksFinished = once(runner.events, 'pool:gracefulShutdown:complete');
+  // stop() rejects if the runner has already stopped.
+  const stopRunner = () => runner.stop().catch(() => {});
+  watchFirstPoll(runner, stopRunner);
   signal.addEventListener('abort', stopRunner);
   if (signal.aborted) stopRunner();
-  await runner.promise;
+
+  await Promise.race([tasksFinished, runner.promise]);
   signal.removeEventListener('abort', stopRunner);
+  stopRunner();
+  // This waits for the last results to be written, and may never settle if an earlier write failed.
+  await pTimeout(runner.promise, { milliseconds: RESULT_WRITE_TIMEOUT_MS, message: false });
 }
 
 // A runner stops for good after a database error, so a new one takes its place.

@@ -120,6 +120,17 @@ describe('with each party on its own process', () => {
     expect(received).toEqual(message);
   });
 
+  it('a notification reaches the other process', async () => {
+    const notifications = [];
+    recipientSocket.on('notification:new', (notification) => notifications.push(notification));
+    await sendMessage('On my way');
+
+    const notification = await waitUntil(() =>
+      notifications.find(({ type }) => type === 'message'),
+    );
+    expect(notification).toMatchObject({ jobId: job.id, body: 'On my way' });
+  });
+
   it('a message reaches the other process after both lose their database connections', async () => {
     const disconnections = [senderSocket, recipientSocket].map((socket) =>
       once(socket, 'disconnect'),

@@ -7,15 +7,12 @@ import {
 import { createTaskList } from '@embossa/server/tasks/taskList.js';
 import { jest } from '@jest/globals';
 import { readBody } from '../../support/actors.js';
-import {
-  holdLock,
-  IS_BLOCKED,
-  terminateConnections,
-  waitForBlockedQuery,
-} from '../../support/databaseFaults.js';
+import { holdLock, IS_BLOCKED, terminateConnections } from '../../support/databaseFaults.js';
 import { createOfferedJob } from '../../support/jobs.js';
 import { setUpServer } from '../../support/serverSuite.js';
 import { waitUntil } from '../../support/waitUntil.js';
+
+const IS_RESULT_QUERY = `${IS_BLOCKED} AND query LIKE 'delete from%'`;
 
 const server = setUpServer({ logLevel: 'silent' });
 
@@ -23,9 +20,13 @@ const server = setUpServer({ logLevel: 'silent' });
 beforeEach(() => server.clock.setTime(Date.now()));
 
 const query = (text) => runSql(server.config.databaseUrl, text);
-const listTasks = () => query('SELECT * FROM graphile_worker.jobs');
+const listTasks = () =>
+  query(`SELECT * FROM graphile_worker.jobs WHERE task_identifier = 'emailOperator'`);
 const enqueueMail = (subject) => notifyOperator(server.context, subject, 'cases');
 const listSubjects = () => server.inbox.listMessages().map(({ subject }) => subject);
+
+// setUpServer leaves locked tasks in the queue.
+beforeEach(() => query('DELETE FROM graphile_worker._private_jobs'));
 
 describe('a task locked by a killed worker', () => {
   async function runQueueAfter(duration) {
@@ -35,8 +36,6 @@ describe('a task locked by a killed worker', () => {
     await server.runSweeps();
     await server.runTasks();
   }
-
-  afterEach(() => query(`SELECT graphile_worker.force_unlock_workers('{killed}')`));
 
   it('runs again once its lock has expired', async () => {
     await runQueueAfter({ minutes: TASK_LOCK_MINUTES + 1 });
@@ -82,14 +81,20 @@ describe('the worker', () => {
   });
   afterEach(() => server.stopTasks());
 
-  async function terminateQueryOn(tableName, startQuery) {
+  async function terminateQueryOn(tableName, startQuery, condition = IS_BLOCKED) {
     const { databaseUrl } = server.config;
     const releaseLock = await holdLock(databaseUrl, `LOCK graphile_worker.${tableName}`);
     startQuery();
-    await waitForBlockedQuery(databaseUrl);
-    await terminateConnections(databaseUrl, IS_BLOCKED);
+    await waitUntil(() => terminateConnections(databaseUrl, condition));
     await releaseLock();
   }
+
+  /** Resolves once the task is running, with the function that lets it finish. */
+  const startSlowTask = () =>
+    new Promise((onSend) => {
+      jest.spyOn(server.mail, 'send').mockImplementationOnce(() => new Promise(onSend));
+      enqueueMail('Slow');
+    });
 
   async function expectNextTaskToRun() {
     await enqueueMail('Next');
@@ -102,11 +107,19 @@ describe('the worker', () => {
   });
 
   it("keeps running after losing the connection that records a task's result", async () => {
-    const finishTask = await new Promise((onSend) => {
-      jest.spyOn(server.mail, 'send').mockImplementationOnce(() => new Promise(onSend));
-      enqueueMail('First').then(server.startTasks);
-    });
-    await terminateQueryOn('_private_jobs', finishTask);
+    server.startTasks();
+    await terminateQueryOn('_private_jobs', await startSlowTask(), IS_RESULT_QUERY);
+    await expectNextTaskToRun();
+  });
+
+  it('keeps running if one task succeeds and another fails after that loss', async () => {
+    server.startTasks();
+    const finishSecondTask = await startSlowTask();
+    const finishThirdTask = await startSlowTask();
+    await terminateQueryOn('_private_jobs', await startSlowTask(), IS_RESULT_QUERY);
+    finishSecondTask();
+    await waitUntil(async () => (await listTasks()).length === 2);
+    finishThirdTask(Promise.reject(new Error('SMTP timeout')));
     await expectNextTaskToRun();
   });
 });
