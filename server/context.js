@@ -29,6 +29,6 @@ export async function createContext({ config, payments, sms, mail, clock, logDes
 }
 
 export async function closeContext(context) {
-  await context.realtime.io.close();
+  await context.realtime.close();
   await Promise.all([context.closeDatabase(), context.payments.close()]);
 }

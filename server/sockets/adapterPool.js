@@ -1,4 +1,5 @@
-import { EventEmitter } from 'node:events';
+import { EventEmitter, once } from 'node:events';
+import { setImmediate } from 'node:timers/promises';
 
 /**
  * The part of `pool` that @socket.io/postgres-adapter uses. The adapter calls `connect` only for
@@ -7,6 +8,7 @@ import { EventEmitter } from 'node:events';
 export class AdapterPool extends EventEmitter {
   #pool;
   #isConnected = false;
+  #lastAttempt;
 
   constructor(pool) {
     super();
@@ -17,7 +19,22 @@ export class AdapterPool extends EventEmitter {
     return this.#pool.query(text, values);
   }
 
-  async connect() {
+  connect() {
+    const acquisition = this.#acquireClient();
+    this.#lastAttempt = acquisition
+      .then((client) => Promise.race([once(client, 'drain'), once(client, 'end')]))
+      // The adapter retries a failed attempt.
+      .catch(() => {});
+    return acquisition;
+  }
+
+  /** Resolves once the adapter has handled the result of its last call to `connect`. */
+  async waitForAttempt() {
+    await this.#lastAttempt;
+    await setImmediate();
+  }
+
+  async #acquireClient() {
     const client = await this.#pool.connect();
     // The adapter reconnects twice after a loss during LISTEN, which would double every event.
     if (this.#isConnected) {

@@ -72,5 +72,10 @@ export async function createRealtime({ publicUrl }, pool, logger) {
         sockets.filter(({ data }) => data.isForeground).map(({ data }) => data.user.id),
       );
     },
+    async close() {
+      // An adapter that is closed while it reconnects never releases the new client.
+      await adapterPool.waitForAttempt();
+      await io.close();
+    },
   };
 }
