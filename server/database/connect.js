@@ -3,6 +3,7 @@ import { Sequelize } from 'sequelize';
 import { defineModels } from '../models/index.js';
 import { DatabaseClient } from './client.js';
 import {
+  createRowFinder,
   createStatementRunner,
   createTypeParsers,
   STATEMENT_SESSION_SETTINGS,
@@ -47,13 +48,15 @@ export function connectDatabase(databaseUrl, logger) {
     onConnect: (client) => client.query(STATEMENT_SESSION_SETTINGS),
   });
   const libraryPool = createPool(databaseUrl, logger);
+  const runStatement = createStatementRunner(statementPool);
 
   return {
     sequelize,
     models: defineModels(sequelize),
     /** For the task queue, the socket adapter and the rate limiter. */
     libraryPool,
-    runStatement: createStatementRunner(statementPool),
+    runStatement,
+    findRow: createRowFinder(runStatement),
     closeDatabase: () => Promise.all([sequelize.close(), statementPool.end(), libraryPool.end()]),
   };
 }

@@ -1,3 +1,4 @@
+import DataLoader from 'dataloader';
 import pg from 'pg';
 
 export const STATEMENT_SESSION_SETTINGS = `
@@ -11,7 +12,7 @@ export const STATEMENT_SESSION_SETTINGS = `
 
 /** Converts "2027-02-02 16:00:00.12+00" to "2027-02-02T16:00:00.120Z", without the cost of a Date. */
 function convertToIsoString(text) {
-  const milliseconds = text.slice(20, -3).padEnd(3, '0');
+  const milliseconds = text.slice(20, -3).padEnd(3, '0').slice(0, 3);
   return `${text.slice(0, 10)}T${text.slice(11, 19)}.${milliseconds}Z`;
 }
 
@@ -45,3 +46,27 @@ export const createStatementRunner =
     const values = parameterNames?.map((parameterName) => parameters[parameterName]) ?? parameters;
     return (await pool.query({ name, text, values })).rows;
   };
+
+/**
+ * Returns `findRow(statement, key)`. The statement takes an array of keys as $1 and returns rows
+ * with a `key` column. Lookups made in one turn of the event loop share a query, which starts after
+ * all of them and isn't cached, so no result is stale.
+ */
+export function createRowFinder(runStatement) {
+  const loaders = new Map();
+  const createLoader = (statement) =>
+    new DataLoader(
+      async (keys) => {
+        const rowsByKey = new Map(
+          (await runStatement(statement, [keys])).map((row) => [row.key, row]),
+        );
+        return keys.map((key) => rowsByKey.get(key));
+      },
+      { cache: false, batchScheduleFn: setImmediate },
+    );
+
+  return (statement, key) => {
+    if (!loaders.has(statement)) loaders.set(statement, createLoader(statement));
+    return loaders.get(statement).load(key);
+  };
+}

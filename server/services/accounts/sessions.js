@@ -11,11 +11,11 @@ const TOUCH_INTERVAL_HOURS = 1;
 const FIND_SESSION = {
   name: 'find-session',
   text: `
-    SELECT u.id, u.role, s.id AS "sessionId", s."lastUsedAt",
+    SELECT s."tokenHash" AS key, u.id, u.role, s.id AS "sessionId", s."lastUsedAt",
       (SELECT json_build_object('lat', p."baseLat", 'lng', p."baseLng", 'radiusMiles', p."serviceRadiusMiles")
        FROM notary_profiles p WHERE p."userId" = u.id) AS "serviceArea"
     FROM sessions s JOIN users u ON u.id = s."userId"
-    WHERE s."tokenHash" = $1`,
+    WHERE s."tokenHash" = ANY($1)`,
 };
 
 export const hashToken = (token) => hash('sha256', token);
@@ -30,9 +30,9 @@ export async function createSession({ clock, models, transaction }, userId) {
 }
 
 /** Returns the `user` that routes and sockets pass to services: `{ id, role, sessionId, serviceArea }`. */
-export async function authenticateToken({ clock, models, runStatement }, token) {
+export async function authenticateToken({ clock, models, findRow }, token) {
   const now = clock.now();
-  const [user] = await runStatement(FIND_SESSION, [hashToken(token)]);
+  const user = await findRow(FIND_SESSION, hashToken(token));
   if (!user || hasPassed(addDays(user.lastUsedAt, SESSION_IDLE_DAYS), now))
     throw new UnauthenticatedError();
   if (hasPassed(addHours(user.lastUsedAt, TOUCH_INTERVAL_HOURS), now)) {
