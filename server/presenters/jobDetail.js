@@ -48,14 +48,14 @@ const presentPrivateDetail = (job, view) => ({
 export function presentJobDetail(job, view) {
   const role = getViewerRole(job, view.viewer);
   const ownOffers = job.offers.filter(({ notaryId }) => notaryId === view.viewer?.id);
-  return {
-    ...presentJobSummary({ ...job, ownOffer: ownOffers.at(-1) }, view),
-    offers: (role === 'client' ? job.offers : ownOffers).map((offer) => presentOffer(offer, view)),
-    ...(role !== 'visitor' && { notes: job.notes }),
-    ...(role === 'bidder' && {
-      client: presentClientIdentity(job.client, view, { showsPhoto: false }),
-    }),
-    ...(isParty(role) && presentPartyDetail(job, role, view)),
-    ...(canViewPrivateDetails(job, role) && presentPrivateDetail(job, view)),
-  };
+  const offers = role === 'client' ? job.offers : ownOffers;
+  return Object.assign(
+    presentJobSummary(job, view),
+    { offers: offers.map((offer) => presentOffer(offer, view)) },
+    ownOffers.length > 0 && { ownOffer: presentOffer(ownOffers.at(-1), view) },
+    role !== 'visitor' && { notes: job.notes },
+    role === 'bidder' && { client: presentClientIdentity(job.client, view, { showsPhoto: false }) },
+    isParty(role) && presentPartyDetail(job, role, view),
+    canViewPrivateDetails(job, role) && presentPrivateDetail(job, view),
+  );
 }

@@ -59,10 +59,11 @@ const presentOfferProgress = (job) => ({
 /** A row of the viewer's own job list. */
 export function presentJobSummary(job, view) {
   const role = getViewerRole(job, view.viewer);
-  return {
-    ...presentListing(job, view),
-    ...(isParty(role) && presentBooking(job, view)),
-    ...(role === 'client' && presentOfferProgress(job)),
-    ...(canViewPrivateDetails(job, role) && { address: job.address }),
-  };
+  // On Node 20, spreading objects this large is several times slower than Object.assign.
+  return Object.assign(
+    presentListing(job, view),
+    isParty(role) && presentBooking(job, view),
+    role === 'client' && presentOfferProgress(job),
+    canViewPrivateDetails(job, role) && { address: job.address },
+  );
 }

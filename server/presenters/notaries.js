@@ -6,12 +6,12 @@ import { getClientName, presentNotaryIdentity } from './people.js';
 /** A location without its street. */
 export const presentLocality = ({ city, state, zip, lat, lng }) => ({ city, state, zip, lat, lng });
 
-export const presentNotaryRating = (notary, view) => ({
-  ...presentNotaryIdentity(notary, view),
-  ratingAvg: notary.ratingAvg,
-  ratingCount: notary.ratingCount,
-  commissionState: notary.commissionState,
-});
+export const presentNotaryRating = (notary, view) =>
+  Object.assign(presentNotaryIdentity(notary, view), {
+    ratingAvg: notary.ratingAvg,
+    ratingCount: notary.ratingCount,
+    commissionState: notary.commissionState,
+  });
 
 function listCredentialsOnFile({ credentials, timeZone }, now) {
   const current = credentials.filter(
