@@ -43,8 +43,6 @@ export async function createRealtime({ publicUrl }, pool, logger) {
   return {
     io,
     emitToUsers,
-    emitNotification: (notification) =>
-      emitToUsers([notification.userId], 'notification:new', presentNotification(notification)),
     /** Takes one message between processes, however many users are notified. */
     emitNotifications(notifications) {
       const deliveries = notifications.map((notification) => ({

@@ -20,7 +20,7 @@ export async function createNotifications(tx, items) {
     bind: [JSON.stringify(notifications)],
     transaction,
   });
-  tx.runAfterCommit(({ realtime }) => notifications.forEach(realtime.emitNotification));
+  tx.runAfterCommit(({ realtime }) => realtime.emitNotifications(notifications));
 
   const urgentIds = notifications.filter((_, index) => items[index].isUrgent).map(({ id }) => id);
   for (let offset = 0; offset < urgentIds.length; offset += ALERT_BATCH_SIZE) {
