@@ -1,4 +1,4 @@
-// Retries back off exponentially: 25 attempts span about 3 days. A lower priority runs first.
+// Retries back off exponentially: 25 attempts span about 4 days. A lower priority runs first.
 const DEFAULT_OPTIONS = { maxAttempts: 25, priority: 0 };
 const OPTIONS_BY_TASK = {
   // An alert is useless after the half hour that these attempts span.

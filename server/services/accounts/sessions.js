@@ -8,6 +8,7 @@ import { UnauthenticatedError } from '../../errors.js';
 // lastUsedAt is written at most this often, so that most requests only read.
 const TOUCH_INTERVAL_HOURS = 1;
 
+// The subquery hides the array's length, which would make PostgreSQL plan every small batch anew.
 const FIND_SESSION = {
   name: 'find-session',
   text: `
@@ -15,7 +16,7 @@ const FIND_SESSION = {
       (SELECT json_build_object('lat', p."baseLat", 'lng', p."baseLng", 'radiusMiles', p."serviceRadiusMiles")
        FROM notary_profiles p WHERE p."userId" = u.id) AS "serviceArea"
     FROM sessions s JOIN users u ON u.id = s."userId"
-    WHERE s."tokenHash" = ANY($1)`,
+    WHERE s."tokenHash" = ANY(array(SELECT unnest($1::text[])))`,
 };
 
 export const hashToken = (token) => hash('sha256', token);
