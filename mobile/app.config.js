@@ -1,16 +1,9 @@
 const BRAND_NAVY = '#0E1D3B';
 const APP_ID = 'app.embossa';
 
-const serverUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
 const googleMapsKey = process.env.GOOGLE_MAPS_API_KEY;
 
-if (process.env.NODE_ENV === 'production' && !serverUrl.startsWith('https://')) {
-  throw new Error(
-    `A release build needs an https:// EXPO_PUBLIC_API_URL, but it is "${serverUrl}".`,
-  );
-}
-
-export default {
+const APP_CONFIG = {
   name: 'Embossa',
   slug: 'embossa',
   scheme: 'embossa',
@@ -57,3 +50,14 @@ export default {
     '@react-native-community/datetimepicker',
   ],
 };
+
+// A function, because Expo loads this file once before it sets NODE_ENV and calls it again after.
+export default function createAppConfig() {
+  const serverUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
+  if (process.env.NODE_ENV === 'production' && !serverUrl.startsWith('https://')) {
+    throw new Error(
+      `A release build needs an https:// EXPO_PUBLIC_API_URL, but it is "${serverUrl}".`,
+    );
+  }
+  return APP_CONFIG;
+}

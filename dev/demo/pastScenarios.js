@@ -34,6 +34,12 @@ const REVIEWS = [
   { stars: 5, comment: 'Met me at work and we were done in fifteen minutes.' },
 ];
 
+const GREETINGS = [
+  'Thanks for booking. Please have a photo ID ready.',
+  "I'll message you when I set off.",
+  'Is there a table we can use for the signing?',
+];
+
 const pickItem = (items, index) => items[index % items.length];
 
 function buildCompletedJob(now, { key, pastJobCount, isExpired }, jobIndex, variant) {
@@ -48,6 +54,7 @@ function buildCompletedJob(now, { key, pastJobCount, isExpired }, jobIndex, vari
     postedAt: addHours(windowStart, -46),
     windowStart,
     offers: [{ notary: key, priceCents: baseCents + (variant % 7) * 500, travelCents: 2500 }],
+    messages: [{ from: key, body: pickItem(GREETINGS, variant) }],
     outcome: 'completed',
     review: pickItem(REVIEWS, variant),
   };

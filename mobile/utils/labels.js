@@ -44,3 +44,9 @@ export function describeFile({ mime, sizeBytes }) {
     kilobytes < 1024 ? `${kilobytes} KB` : `${(kilobytes / 1024).toFixed(1)} MB`,
   );
 }
+
+/** Splits the geocoder's "street, city, ST 12345". `street` is "" if there is none. */
+export function splitAddress(address) {
+  const parts = address.split(', ');
+  return { street: parts.slice(0, -2).join(', '), locality: parts.slice(-2).join(', ') };
+}

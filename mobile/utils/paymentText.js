@@ -31,7 +31,7 @@ export function summarizePayment(job) {
     };
   const status =
     payment.status === 'captured'
-      ? { label: 'Paid', tone: 'success' }
+      ? { label: job.viewerRole === 'client' ? 'Paid' : 'Charged', tone: 'success' }
       : { label: 'Processing', tone: 'warning' };
   return { ...status, totalLabel: 'Total charged', totalCents };
 }

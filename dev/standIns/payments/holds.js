@@ -1,7 +1,7 @@
 import { addDays, addMinutes, hasPassed } from '@embossa/domain/instants.js';
 
 export const HOLD_LIFETIME_DAYS = 7;
-const TIMEOUT_SECONDS = 15;
+export const TIMEOUT_SECONDS = 15;
 
 export function createHoldMethods({ findRow, requireRow }, { clock, publicUrl }) {
   async function readHold({ intentId }) {

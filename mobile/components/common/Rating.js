@@ -27,7 +27,7 @@ export function Stars({ rating }) {
     <View accessible role="img" aria-label={formatCount(rating, 'star')}>
       <View aria-hidden>
         <StarRatingDisplay
-          rating={rating}
+          rating={Math.round(rating * 2) / 2}
           starSize={16}
           color={colors.star}
           starStyle={styles.star}

@@ -47,7 +47,7 @@ export function Toolbar({ children }) {
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
   body: { flex: 1 },
-  toolbar: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.sm },
+  toolbar: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.md },
   content: { gap: space.md, padding: space.lg, paddingTop: space.xs },
   footer: {
     gap: space.sm,

@@ -32,7 +32,7 @@ export function JobDocuments({ job, now }) {
       {job.documents.length === 0 && (
         <Text variant="secondary">
           Files added here open only for you and{' '}
-          {user.role === 'client' ? 'the notary you accept' : 'the client'}.
+          {job.acceptedOfferId ? getPartyName(job) : 'the notary you accept'}.
         </Text>
       )}
       <UploadList scope={job.id} />

@@ -1,4 +1,4 @@
-import { BOOKED_STATUSES } from '@embossa/domain/catalog.js';
+import { BOOKED_STATUSES, MODE_LABELS } from '@embossa/domain/catalog.js';
 import { isParty } from '@embossa/domain/lifecycle.js';
 import { formatLocality } from '@embossa/domain/text.js';
 import { StyleSheet, View } from 'react-native';
@@ -16,8 +16,8 @@ const TRAVELING_ROLES = { mobile: 'notary', in_person: 'client' };
 
 function describeLocation(job) {
   if (job.office) return job.viewerRole === 'notary' ? 'Your office' : "The notary's office";
-  if (job.mode === 'in_person')
-    return "The client starts from here and goes to the notary's office.";
+  if (job.endedAt && job.address) return MODE_LABELS[job.mode];
+  if (job.mode === 'in_person') return "The starting point for the trip to the notary's office.";
   if (job.address)
     return job.viewerRole === 'client' ? 'The notary comes here.' : 'You travel here.';
   return isParty(job.viewerRole)

@@ -1,7 +1,7 @@
 import { getFreeCancellationDeadline } from '@embossa/domain/cancellations.js';
 import { hasPassed } from '@embossa/domain/instants.js';
 import { formatMoney } from '@embossa/domain/money.js';
-import { formatDateTime } from '@embossa/domain/timeFormat.js';
+import { formatDay, formatZonedTime } from '@embossa/domain/timeFormat.js';
 import {
   describePayout,
   getAcceptedOffer,
@@ -31,8 +31,8 @@ export function CancellationTerms({ job, offer, now }) {
     <ListRow
       tile="refresh-outline"
       tone="success"
-      title={`Free to cancel before ${formatDateTime(deadline, job.timeZone)}`}
-      detail={`After that, ${remainder}`}
+      title={`Free to cancel until ${formatDay(deadline, job.timeZone)}`}
+      detail={`From ${formatZonedTime(deadline, job.timeZone)} that day, ${remainder}`}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { formatDay, formatTime } from '@embossa/domain/timeFormat.js';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, space, tones } from '../../styles/theme.js';
+import { colors, radii, tones } from '../../styles/theme.js';
 import { buildTimeline } from '../../utils/timeline.js';
 import { Card } from '../common/Card.js';
 import { Icon } from '../common/Icon.js';
@@ -33,7 +33,7 @@ function TimelineStep({ step, isLast, timeZone, now }) {
         {note && <Text variant="secondary">“{note}”</Text>}
       </Column>
       {createdAt && (
-        <Column align="flex-end" style={styles.time}>
+        <Column align="flex-end" style={[styles.time, !isLast && styles.spaced]}>
           <Text variant="caption" maxFontSizeMultiplier={1.3}>
             {formatTime(createdAt, timeZone)}
           </Text>
@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
   upcoming: { borderWidth: 2, borderColor: colors.border },
   connector: { flex: 1, width: 2, backgroundColor: colors.border },
   spaced: { paddingBottom: 14 },
-  time: { paddingTop: space.xs },
+  time: { paddingTop: 2, gap: 2 },
 });

@@ -3,7 +3,7 @@ import { formatLocality } from '@embossa/domain/text.js';
 import { formatZonedTime } from '@embossa/domain/timeFormat.js';
 import { useNavigation } from '@react-navigation/native';
 import { describeJobStatus } from '../../utils/jobStatusText.js';
-import { formatJobTime } from '../../utils/labels.js';
+import { formatJobTime, splitAddress } from '../../utils/labels.js';
 import { Card } from '../common/Card.js';
 import { IconText } from '../common/IconText.js';
 import { Column } from '../common/Layout.js';
@@ -52,7 +52,9 @@ export function AgendaCard({ job, now, onAction }) {
         job={job}
         leading={time}
         detail={
-          job.mode === 'mobile' ? job.address : `At your office with ${job.client.displayName}`
+          job.mode === 'mobile'
+            ? `${splitAddress(job.address).street}, ${job.city}`
+            : `At your office with ${job.client.displayName}`
         }
         accessory={<StatusPill status={job.status} />}
       />

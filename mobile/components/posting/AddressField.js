@@ -4,7 +4,7 @@ import { useController } from 'react-hook-form';
 import { useLiveGeocode, useLocateDevice, useRecentAddresses } from '../../hooks/locations.js';
 import { useNow } from '../../hooks/useNow.js';
 import { buildGeocodeRequest } from '../../utils/jobForm.js';
-import { joinDetails } from '../../utils/labels.js';
+import { joinDetails, splitAddress } from '../../utils/labels.js';
 import { Chip } from '../common/Chip.js';
 import { Row } from '../common/Layout.js';
 import { ErrorNotice, Notice } from '../common/Notice.js';
@@ -49,7 +49,9 @@ export function AddressField({ control, mode }) {
     fieldState,
   } = useController({ control, name: 'address' });
   const geocode = useLiveGeocode(buildGeocodeRequest({ address, mode }));
-  const recentAddresses = useRecentAddresses();
+  const recentAddresses = useRecentAddresses().filter(
+    (recent) => mode === 'in_person' || splitAddress(recent.address).street,
+  );
   const locateDevice = useLocateDevice();
 
   // A street that is already typed is kept, and gains the city and ZIP code.

@@ -10,7 +10,7 @@ import { useDisclosure } from '../../hooks/useDisclosure.js';
 import { useNow } from '../../hooks/useNow.js';
 import { getDocumentIcon, MODE_ICONS } from '../../utils/icons.js';
 import { resolveFormWindow } from '../../utils/jobForm.js';
-import { formatWitnessCount, joinDetails } from '../../utils/labels.js';
+import { formatWitnessCount, joinDetails, splitAddress } from '../../utils/labels.js';
 import { ListingSummary, RequirementPills } from '../browse/ListingCard.js';
 import { Card, RowGroup } from '../common/Card.js';
 import { Row } from '../common/Layout.js';
@@ -60,6 +60,7 @@ export function ReviewStep({ form: { control }, editedJob, onEditStep }) {
   const preview = useDisclosure();
   const values = useWatch({ control });
   const { documentType, signerCount, witnessCount, language, mode, location, timing } = values;
+  const { street, locality } = splitAddress(location.address);
   const { window } = resolveFormWindow(values, now, editedJob);
   const guide = usePriceGuide({
     documentType: getDocumentCategory(documentType),
@@ -86,8 +87,8 @@ export function ReviewStep({ form: { control }, editedJob, onEditStep }) {
         />
         <SummaryRow
           tile={MODE_ICONS[mode]}
-          title={location.address}
-          detail={MODE_LABELS[mode]}
+          title={street || locality}
+          detail={joinDetails(street && locality, MODE_LABELS[mode])}
           editLabel="Edit place"
           onEdit={() => onEditStep('location')}
         />
@@ -128,7 +129,11 @@ export function ReviewStep({ form: { control }, editedJob, onEditStep }) {
       <Notice
         tone="primary"
         icon="shield-checkmark-outline"
-        text="Posting is free. Your card is only asked for when you accept an offer."
+        text={
+          editedJob
+            ? 'Changing the budget, notes or arrival details keeps your offers.'
+            : 'Posting is free. Your card is only asked for when you accept an offer.'
+        }
       />
       {preview.isOpen && window && (
         <ListingPreview values={values} window={window} onClose={preview.close} />

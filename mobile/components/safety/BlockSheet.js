@@ -1,4 +1,4 @@
-import { getPartyCancelReason } from '@embossa/domain/cancellations.js';
+import { calculateRefund, getPartyCancelReason } from '@embossa/domain/cancellations.js';
 import { formatCount, getFirstName } from '@embossa/domain/text.js';
 import { useState } from 'react';
 import { useAllActiveJobs } from '../../hooks/jobs.js';
@@ -10,6 +10,14 @@ import { Checkbox } from '../common/Checkbox.js';
 import { ConfirmSheet } from '../common/ConfirmSheet.js';
 import { Notice } from '../common/Notice.js';
 import { RefundSummary } from '../job/actions/RefundSummary.js';
+
+function sumRefunds(jobs, now) {
+  const refunds = jobs.map((job) =>
+    calculateRefund(job, getPartyCancelReason(job, job.viewerRole, now)),
+  );
+  const sumField = (field) => refunds.reduce((total, refund) => total + refund[field], 0);
+  return { refundedCents: sumField('refundedCents'), keptCents: sumField('keptCents') };
+}
 
 export function BlockSheet({ person, onClose }) {
   const now = useNow();
@@ -47,13 +55,7 @@ export function BlockSheet({ person, onClose }) {
             onChange={setCancelBookedJobs}
           />
           {cancelBookedJobs ? (
-            sharedJobs.map((job) => (
-              <RefundSummary
-                key={job.id}
-                job={job}
-                cancelReason={getPartyCancelReason(job, job.viewerRole, now)}
-              />
-            ))
+            <RefundSummary refund={sumRefunds(sharedJobs, now)} />
           ) : (
             <Notice text="An active job goes ahead, and its chat stays open until it ends." />
           )}

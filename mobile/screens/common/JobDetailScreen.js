@@ -31,6 +31,7 @@ const ACTION_BARS = {
 
 function PartySections({ job, now, onAction }) {
   const isClient = job.viewerRole === 'client';
+  const moneyCard = job.acceptedOfferId && <MoneyCard job={job} now={now} />;
   return (
     <>
       <JobPrompts job={job} now={now} onAction={onAction} />
@@ -44,10 +45,12 @@ function PartySections({ job, now, onAction }) {
           canReport={!isClient}
         />
       )}
+      {job.endedAt && moneyCard}
+      {!isClient && <LocationCard job={job} />}
       {job.status === 'scheduled' && <ReadyChecklist job={job} />}
       {job.documents && <JobDocuments job={job} now={now} />}
-      <LocationCard job={job} />
-      {job.acceptedOfferId && <MoneyCard job={job} now={now} />}
+      {isClient && <LocationCard job={job} />}
+      {!job.endedAt && moneyCard}
       <JobFacts job={job} now={now} />
       {isClient && <ClosedOffers job={job} />}
     </>

@@ -29,9 +29,11 @@ function NotificationRow({ notification, onPress }) {
         <Column fill>
           <Text variant="strong">{notification.title}</Text>
           <Text variant="secondary">{notification.body}</Text>
-          <Text variant="caption">{formatTime(notification.createdAt, DEVICE_ZONE)}</Text>
+          <Row justify="space-between">
+            <Text variant="caption">{formatTime(notification.createdAt, DEVICE_ZONE)}</Text>
+            {!notification.isRead && <Pill label="New" tone="primary" />}
+          </Row>
         </Column>
-        {!notification.isRead && <Pill label="New" tone="primary" />}
       </Row>
     </Card>
   );

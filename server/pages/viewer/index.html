@@ -9,9 +9,9 @@
     <script type="module" src="viewer.js"></script>
   </head>
   <body>
-    <main id="container" tabindex="0" aria-label="Document">
+    <div id="container" role="main" tabindex="0" aria-label="Document">
       <div id="pages" class="pdfViewer"></div>
-    </main>
+    </div>
     <p id="status" role="status">Opening…</p>
     <nav id="toolbar" aria-label="Zoom" hidden>
       <button id="zoom-out" type="button" aria-label="Zoom out">−</button>

@@ -1,5 +1,5 @@
-import { BOOKED_STATUSES, STATUS_LABELS } from '@embossa/domain/catalog.js';
-import { formatDay } from '@embossa/domain/timeFormat.js';
+import { BOOKED_STATUSES } from '@embossa/domain/catalog.js';
+import { describeDeletionRefusal } from '@embossa/domain/deletion.js';
 import { runTransaction } from '../../database/transactions.js';
 import { ConflictError } from '../../errors.js';
 import { lockOwnAccount } from '../accounts/users.js';
@@ -31,9 +31,8 @@ export async function deleteAccount(context, user, { forfeitPayouts }) {
     await closeListings(tx, account);
     const job = await findBookedJob(tx, account);
     if (job) {
-      const status = STATUS_LABELS[job.status].toLowerCase();
-      const message = `Your ${job.documentType} job on ${formatDay(job.appointmentAt, job.timeZone)} is still ${status}. It has to be completed or cancelled before you can delete your account.`;
-      throw new ConflictError('active_job', message, { jobId: job.id });
+      const { code, message, jobId } = describeDeletionRefusal(job);
+      throw new ConflictError(code, message, { jobId });
     }
     if (!payoutAccountId) await resolveUnpayableEarnings(tx, account, { forfeitPayouts });
     await eraseAccount(tx, account);

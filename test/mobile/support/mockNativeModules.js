@@ -14,7 +14,7 @@ jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),
   __esModule: true,
-  default: { expoConfig: require('@embossa/mobile/app.config.js').default },
+  default: { expoConfig: require('@embossa/mobile/app.config.js').default() },
 }));
 
 jest.mock('@react-native-async-storage/async-storage', () =>

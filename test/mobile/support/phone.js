@@ -50,7 +50,7 @@ export function setUpPhone() {
     const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
     // The entry reads EXPO_PUBLIC_API_URL as it loads, so it can't be a static import.
     require('@embossa/mobile/index.js');
-    const RootComponent = registerComponent.mock.calls[0][1]();
+    const RootComponent = registerComponent.mock.calls.at(-1)[1]();
     Object.assign(phone, {
       io,
       serverUrl: url,

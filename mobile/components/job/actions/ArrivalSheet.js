@@ -2,6 +2,7 @@ import { addMinutes } from '@embossa/domain/instants.js';
 import { arrivalSchema } from '@embossa/domain/schemas/jobs.js';
 import { formatZonedTime } from '@embossa/domain/timeFormat.js';
 import { useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { useJobActionForm } from '../../../hooks/useJobActionForm.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { getPartyName } from '../../../utils/jobStatusText.js';
@@ -36,6 +37,7 @@ export function ArrivalSheet({ job, onClose }) {
             label={`${minutes} min`}
             isSelected={minutes === eta.value}
             onPress={() => eta.onChange(minutes)}
+            style={styles.choice}
           />
         ))}
       </Row>
@@ -48,3 +50,7 @@ export function ArrivalSheet({ job, onClose }) {
     </FormSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  choice: { minWidth: '22%', flexGrow: 1, paddingHorizontal: 0 },
+});

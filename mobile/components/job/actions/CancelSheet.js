@@ -16,16 +16,16 @@ const EXPLANATIONS = {
 
 export function CancelSheet({ job, onClose }) {
   const cancelReason = getPartyCancelReason(job, job.viewerRole, useNow());
-  const { refundedCents } = calculateRefund(job, cancelReason);
+  const refund = calculateRefund(job, cancelReason);
   const form = useJobActionForm({
     job,
     action: 'cancel',
     schema: cancellationSchema,
     defaultValues: { reason: '' },
-    extraFields: { expectedRefundCents: refundedCents },
+    extraFields: { expectedRefundCents: refund.refundedCents },
     onDone: onClose,
   });
-  const isFreeOfCharge = job.viewerRole === 'client' && refundedCents === 0;
+  const isFreeOfCharge = job.viewerRole === 'client' && refund.refundedCents === 0;
 
   return (
     <FormSheet
@@ -39,7 +39,7 @@ export function CancelSheet({ job, onClose }) {
       isDestructive
       onClose={onClose}
     >
-      <RefundSummary job={job} cancelReason={cancelReason} />
+      <RefundSummary refund={refund} />
       {job.acceptedOfferId && (
         <TextField control={form.control} name="reason" label="Reason" isOptional />
       )}

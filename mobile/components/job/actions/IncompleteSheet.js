@@ -1,4 +1,4 @@
-import { INCOMPLETE_REASONS } from '@embossa/domain/cancellations.js';
+import { calculateRefund, INCOMPLETE_REASONS } from '@embossa/domain/cancellations.js';
 import { incompleteSigningSchema } from '@embossa/domain/schemas/jobs.js';
 import { useJobActionForm } from '../../../hooks/useJobActionForm.js';
 import { convertToOptions } from '../../../utils/labels.js';
@@ -37,7 +37,7 @@ export function IncompleteSheet({ job, onClose }) {
         options={CAUSE_OPTIONS}
       />
       <TextField control={form.control} name="reason" label="Details" isOptional />
-      <RefundSummary job={job} cancelReason={INCOMPLETE_REASONS[0]} />
+      <RefundSummary refund={calculateRefund(job, INCOMPLETE_REASONS[0])} />
     </FormSheet>
   );
 }

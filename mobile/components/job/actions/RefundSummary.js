@@ -1,13 +1,12 @@
-import { calculateRefund } from '@embossa/domain/cancellations.js';
 import { formatMoney } from '@embossa/domain/money.js';
+import { useAuth } from '../../../context/AuthContext.js';
 import { Card } from '../../common/Card.js';
 import { ValueRow } from '../../common/ValueRow.js';
 
-/** The exact amounts that ending `job` for `cancelReason` leads to. */
-export function RefundSummary({ job, cancelReason }) {
-  const { refundedCents, keptCents } = calculateRefund(job, cancelReason);
+/** Shows a result of calculateRefund. */
+export function RefundSummary({ refund: { refundedCents, keptCents } }) {
+  const isClient = useAuth().user.role === 'client';
   if (refundedCents === 0) return null;
-  const isClient = job.viewerRole === 'client';
   return (
     <Card>
       <ValueRow

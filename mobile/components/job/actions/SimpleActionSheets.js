@@ -1,3 +1,4 @@
+import { calculateRefund } from '@embossa/domain/cancellations.js';
 import { formatDateTime } from '@embossa/domain/timeFormat.js';
 import { useJobAction } from '../../../hooks/jobs.js';
 import { getPartyName } from '../../../utils/jobStatusText.js';
@@ -57,7 +58,7 @@ export function NoShowSheet({ job, onClose }) {
       isDestructive
       onClose={onClose}
     >
-      <RefundSummary job={job} cancelReason="no_show" />
+      <RefundSummary refund={calculateRefund(job, 'no_show')} />
     </ActionConfirmation>
   );
 }
