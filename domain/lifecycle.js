@@ -20,7 +20,7 @@ const isDisputable = (job, now) =>
   !job.disputeStatus &&
   !hasPassed(getDisputeDeadline(job), now);
 
-export const hasLiveProposal = (job, now) =>
+const hasLiveProposal = (job, now) =>
   Boolean(job.proposedAppointmentAt) && !hasPassed(job.proposedAppointmentAt, now);
 
 /**

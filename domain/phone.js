@@ -45,7 +45,9 @@ const containsNationalNumber = (text) =>
     (match) => isValidPhoneNumber(match[0].replace(/\D/g, ''), 'US') && !isReferenceNumber(match),
   );
 
+// The search is slow, and a foreign number needs a "+" or the international prefix 011.
 const containsForeignNumber = (text) =>
+  /\+|011/.test(text) &&
   findPhoneNumbersInText(text, 'US').some(({ number }) => number.countryCallingCode !== '1');
 
 export function containsPhoneNumber(text) {

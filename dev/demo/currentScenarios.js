@@ -144,6 +144,16 @@ const listMarketScenarios = (now) =>
       offers: [{ notary: 'dana', priceCents: 17500, travelCents: 4000 }],
       outcome: 'scheduled',
     },
+    {
+      client: 'victor',
+      documentType: 'Deed',
+      address: '88 Larkspur Dr 78745',
+      postedAt: getDemoTime(now, -3, 11),
+      windowStart: getDemoTime(now, -1, 18),
+      offers: [{ notary: 'ben', priceCents: 9000 }],
+      outcome: 'completed',
+      dispute: { reason: 'The county rejected the deed because the stamp is smudged.' },
+    },
   ].map((scenario, index) => ({ postedAt: addHours(now, -3 - index), ...scenario }));
 
 /** The jobs around `now`. dev/README.md maps them to the acceptance checks. */

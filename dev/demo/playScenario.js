@@ -9,6 +9,7 @@ import { publishJob } from '@embossa/server/services/jobs/publish.js';
 import { announceJob } from '@embossa/server/services/notifications/announceJob.js';
 import { makeOffer } from '@embossa/server/services/offers/makeOffer.js';
 import { confirmPayment, startPayment } from '@embossa/server/services/payments/checkout.js';
+import { disputeJob } from '@embossa/server/services/payments/disputes.js';
 import { reviewJob } from '@embossa/server/services/reviews/reviews.js';
 import { HOLD_LIFETIME_DAYS } from '../standIns/payments/holds.js';
 import { renderSamplePdf, stageUpload } from './files.js';
@@ -44,7 +45,7 @@ async function postMessage(context, sender, jobId, { body = '', fileName }) {
 async function performSigning(
   context,
   { client, notary, offer },
-  { outcome, review, signerCount = 1 },
+  { outcome, review, dispute, signerCount = 1 },
 ) {
   const { jobId, proposedStart } = offer;
   await startJob(setClock(context, proposedStart), notary, jobId);
@@ -52,7 +53,9 @@ async function performSigning(
   await completeJob(setClock(context, addMinutes(proposedStart, SIGNING_MINUTES)), notary, jobId, {
     journalEntries: signerCount,
   });
-  if (review) await reviewJob(setClock(context, addHours(proposedStart, 2)), client, jobId, review);
+  const laterContext = setClock(context, addHours(proposedStart, 2));
+  if (review) await reviewJob(laterContext, client, jobId, review);
+  if (dispute) await disputeJob(laterContext, client, jobId, dispute);
 }
 
 /**
@@ -68,6 +71,7 @@ export async function playScenario(context, users, scenario) {
     messages = [],
     outcome,
     review,
+    dispute,
     ...fields
   } = scenario;
   const client = users[clientKey];
@@ -105,9 +109,5 @@ export async function playScenario(context, users, scenario) {
   if (outcome === 'cancelled')
     await cancelJob(advanceClock(), client, job.id, { reason: 'The closing was postponed.' });
   else if (outcome !== 'scheduled')
-    await performSigning(
-      context,
-      { client, notary: users[offers[0].notary], offer },
-      { ...fields, outcome, review },
-    );
+    await performSigning(context, { client, notary: users[offers[0].notary], offer }, scenario);
 }

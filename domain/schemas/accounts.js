@@ -75,7 +75,7 @@ export const newAccountSchema = createAccountSchema({});
 
 export const signUpSchema = createAccountSchema({ code: codeField });
 
-export const userChangesSchema = z
+const userChangesSchema = z
   .object({
     displayName: displayNameField,
     alertChannel: z.enum(ALERT_CHANNELS, 'Choose text, email or neither.'),
@@ -83,7 +83,7 @@ export const userChangesSchema = z
   })
   .partial();
 
-export const notaryProfileChangesSchema = z
+const notaryProfileChangesSchema = z
   .object({
     ...commissionSchema.shape,
     baseZip: zipField,

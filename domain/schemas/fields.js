@@ -43,7 +43,7 @@ export const forbidNotario = (textField) =>
   textField.refine((text) => !containsNotario(text), NOTARIO_MESSAGE);
 
 /** A string converted by `parse`, which returns null for text that it rejects. */
-export const createParsedField = (parse, message) =>
+const createParsedField = (parse, message) =>
   z
     .string(message)
     .max(100, message)

@@ -2,6 +2,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import * as accountApi from '../api/account.js';
 import { useAuth } from '../context/AuthContext.js';
+import { useSocket } from '../context/SocketContext.js';
 import { showToast } from '../utils/toasts.js';
 import { refreshQueries } from './queryCache.js';
 
@@ -39,8 +40,12 @@ export const useUndoDeletionRequest = () => useAccountMutation(accountApi.undoDe
 
 export function useEraseAccount() {
   const { endSession } = useAuth();
+  const { socket } = useSocket();
   return useMutation({
     mutationFn: (options) => accountApi.eraseAccount(options),
+    // The server closes the socket before it replies, which would read as an expired session.
+    onMutate: () => socket.disconnect(),
+    onError: () => socket.connect(),
     async onSuccess() {
       await endSession();
       showToast({ title: 'Your account was deleted' });

@@ -4,6 +4,9 @@ import { geocodeAddress } from '../api/locations.js';
 import { useAuth } from '../context/AuthContext.js';
 import { showToast } from '../utils/toasts.js';
 
+// `next` can come from a link, so it isn't trusted to name any screen.
+const RESUMABLE_SCREENS = ['PostJob', 'MakeOffer', 'JobDetail'];
+
 export const useSendCode = () =>
   useMutation({ mutationFn: (recipient) => authApi.sendCode(recipient) });
 
@@ -20,7 +23,9 @@ async function startSignUp({ phone, baseZip }) {
 /** `signIn` and `signUp` start a session, and then open screen `next` if one is given. */
 export function useAuthentication({ next, jobId }) {
   const { startSession } = useAuth();
-  const entryRoutes = next ? [{ name: next, params: jobId && { jobId } }] : [];
+  const entryRoutes = RESUMABLE_SCREENS.includes(next)
+    ? [{ name: next, params: jobId && { jobId } }]
+    : [];
   const signIn = async (credentials) =>
     startSession(await authApi.signIn(credentials), entryRoutes);
 

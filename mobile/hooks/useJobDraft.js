@@ -2,31 +2,37 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { useAuth } from '../context/AuthContext.js';
 
-function createDraft(storage, key, restored) {
-  let content = restored ?? { idempotencyKey: randomUUID() };
+function createDraft(storage, storageKey, restored) {
+  let content = restored ?? {};
   let isDiscarded = false;
+  const attemptsOfThisVisit = new Set();
 
   async function saveChanges(changes) {
     content = { ...content, ...changes };
-    if (!isDiscarded) await storage.writeJson(key, content);
+    if (!isDiscarded) await storage.writeJson(storageKey, content);
   }
 
-  return {
-    restored,
-    idempotencyKey: content.idempotencyKey,
-    saveChanges,
-    /** Records a publish attempt. Resolves to true if an earlier one had other values. */
-    async recordAttempt(values) {
-      await saveChanges({
-        attempts: [...new Set([...(content.attempts ?? []), JSON.stringify(values)])],
-      });
-      return content.attempts.length > 1;
-    },
-    discard() {
-      isDiscarded = true;
-      return storage.removeItem(key);
-    },
-  };
+  /**
+   * Call before each publish, since an earlier one may have succeeded unseen. Values changed within
+   * one visit correct that job. Values changed on a later visit describe a new one.
+   */
+  async function recordAttempt(values) {
+    const attempt = JSON.stringify(values);
+    const isNewJob = attemptsOfThisVisit.size === 0 && attempt !== content.lastAttempt;
+    attemptsOfThisVisit.add(attempt);
+    await saveChanges({ lastAttempt: attempt, ...(isNewJob && { idempotencyKey: randomUUID() }) });
+    return {
+      idempotencyKey: content.idempotencyKey,
+      differsFromFirstAttempt: attemptsOfThisVisit.size > 1,
+    };
+  }
+
+  function discard() {
+    isDiscarded = true;
+    return storage.removeItem(storageKey);
+  }
+
+  return { restored, saveChanges, recordAttempt, discard };
 }
 
 /** The stored draft of a job, with the idempotency key that makes its publishing safe to retry. */

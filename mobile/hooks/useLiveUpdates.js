@@ -42,8 +42,9 @@ export function useLiveUpdates() {
   );
   useSocketEvent('notification:new', ({ jobId, type }) => {
     refreshQueries(queryClient, [['notifications'], ['counts']]);
-    // A notary who isn't a party gets no job:status, only a notification.
-    if (jobId && type !== 'message') refreshJob(queryClient, jobId);
+    if (type === 'new_job') refreshQueries(queryClient, [['openJobs']]);
+    // Reminders, payouts and a declined offer come with no job:status.
+    else if (jobId && type !== 'message') refreshJob(queryClient, jobId);
     if (type === 'reviewed') refreshQueries(queryClient, [['account'], ['notaries']]);
   });
 }

@@ -184,6 +184,23 @@ test.describe('in the posting form', () => {
     await expect(getStatusCard(page)).toContainText('Open');
     expect(await server.models.Job.findAll({ raw: true })).toMatchObject([{ budgetCents: 9000 }]);
   });
+
+  test('a draft reused for another job after a lost reply leaves the first job as it was', async ({
+    server,
+  }) => {
+    await advanceToReviewStep(page);
+    await dropNextReply(page, '**/api/jobs');
+    await pressButton(page, 'Publish');
+    await expect(page.getByRole('alert')).toContainText("We couldn't reach Embossa");
+    await page.reload();
+
+    await pressButton(page, 'Edit document');
+    await completeDocumentStep(page, 'Deed');
+    await pressButton(page, 'Publish');
+
+    await expect(getStatusCard(page)).toContainText('DeedOpen');
+    expect(await server.models.Job.count({ where: { documentType: 'Power of Attorney' } })).toBe(1);
+  });
 });
 
 test('an earlier address is one tap', async ({ server, openApp }) => {

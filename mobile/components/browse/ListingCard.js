@@ -10,7 +10,7 @@ import { formatWitnessCount } from '../../utils/labels.js';
 import { Button } from '../common/Button.js';
 import { Card } from '../common/Card.js';
 import { IconText } from '../common/IconText.js';
-import { Column, Divider, Row } from '../common/Layout.js';
+import { Column, Divider, Row, SpreadRow } from '../common/Layout.js';
 import { DistancePill, Pill } from '../common/Pill.js';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
@@ -25,16 +25,14 @@ export function ListingSummary({ job, origin }) {
         detail={formatLocality(job)}
         accessory={<DistancePill from={origin} to={job} />}
       />
-      <Row>
-        <IconText icon="calendar-outline" fill>
-          {formatWindow(job, now)}
-        </IconText>
+      <SpreadRow>
+        <IconText icon="calendar-outline">{formatWindow(job, now)}</IconText>
         {Boolean(job.budgetCents) && (
-          <Text variant="strong" tone="success" maxFontSizeMultiplier={1.3}>
+          <Text variant="strong" tone="success">
             Budget {formatMoneyShort(job.budgetCents)}
           </Text>
         )}
-      </Row>
+      </SpreadRow>
     </Column>
   );
 }

@@ -85,7 +85,7 @@ export function SearchAreaBar({ origin, radiusMiles, onOriginChange, onRadiusCha
           <Row gap="sm">
             <Icon name="location" size={18} tone="primary" />
             <Text numberOfLines={1} color={origin ? colors.text : colors.muted}>
-              {origin ? formatLocality(origin) : 'Enter a ZIP code'}
+              {origin ? formatLocality(origin) : 'ZIP code'}
             </Text>
           </Row>
         </Touchable>

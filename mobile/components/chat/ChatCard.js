@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { joinDetails } from '../../utils/labels.js';
 import { Card } from '../common/Card.js';
 import { CountBadge } from '../common/IconButton.js';
-import { Column } from '../common/Layout.js';
+import { Row } from '../common/Layout.js';
 import { PersonRow } from '../common/PersonRow.js';
 import { Text } from '../common/Text.js';
 
@@ -17,14 +17,6 @@ export function ChatCard({ chat, now }) {
   const navigation = useNavigation();
   const { otherParty, documentType, unreadCount } = chat;
   const preview = describeLastMessage(chat);
-  const accessory = (
-    <Column gap="xs" align="flex-end">
-      <Text variant="caption" maxFontSizeMultiplier={1.3}>
-        {formatTimestamp(chat.lastActivityAt, chat.timeZone, now)}
-      </Text>
-      <CountBadge count={unreadCount} />
-    </Column>
-  );
   return (
     <Card
       aria-label={joinDetails(
@@ -35,13 +27,21 @@ export function ChatCard({ chat, now }) {
       )}
       onPress={() => navigation.navigate('Chat', { jobId: chat.jobId })}
     >
-      <PersonRow person={otherParty} accessory={accessory}>
+      <PersonRow
+        person={otherParty}
+        accessory={
+          <Text variant="caption">{formatTimestamp(chat.lastActivityAt, chat.timeZone, now)}</Text>
+        }
+      >
         <Text variant="caption" numberOfLines={1}>
           {joinDetails(documentType, STATUS_LABELS[chat.status])}
         </Text>
-        <Text variant={unreadCount > 0 ? 'label' : 'secondary'} numberOfLines={1}>
-          {preview}
-        </Text>
+        <Row justify="space-between">
+          <Text variant={unreadCount > 0 ? 'label' : 'secondary'} numberOfLines={1}>
+            {preview}
+          </Text>
+          <CountBadge count={unreadCount} />
+        </Row>
       </PersonRow>
     </Card>
   );

@@ -6,7 +6,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Button } from '../common/Button.js';
 import { Card } from '../common/Card.js';
 import { IconText } from '../common/IconText.js';
-import { Column, Row } from '../common/Layout.js';
+import { Column, Row, SpreadRow } from '../common/Layout.js';
 import { Notice } from '../common/Notice.js';
 import { PersonRow } from '../common/PersonRow.js';
 import { Pill } from '../common/Pill.js';
@@ -18,20 +18,17 @@ import { OfferStatusPill } from '../job/OfferStatusPill.js';
 export function OfferCard({ job, offer, highlights, now, onAccept }) {
   const navigation = useNavigation();
   const { notary, office, proposedStart } = offer;
-  const price = (
-    <Column align="flex-end">
-      <Text variant="figure">{formatMoneyShort(offer.priceCents)}</Text>
-      <Text variant="caption" maxFontSizeMultiplier={1.2}>
-        {formatMoney(offer.totalCents)} with fee
-      </Text>
-    </Column>
-  );
-
   return (
     <Card role="group" aria-label={`Offer from ${notary.displayName}`}>
       <Touchable onPress={() => navigation.navigate('NotaryProfile', { notaryId: notary.id })}>
-        <PersonRow person={notary} accessory={price}>
-          <RatingSummary notary={notary} detail={`${notary.commissionState} notary`} />
+        <PersonRow
+          person={notary}
+          accessory={<Text variant="figure">{formatMoneyShort(offer.priceCents)}</Text>}
+        >
+          <SpreadRow>
+            <RatingSummary notary={notary} detail={`${notary.commissionState} notary`} />
+            <Text variant="caption">{formatMoney(offer.totalCents)} with fee</Text>
+          </SpreadRow>
         </PersonRow>
       </Touchable>
       {Boolean(offer.message) && <Text variant="secondary">{offer.message}</Text>}

@@ -31,6 +31,7 @@ export function Button({
   disabled,
   needsNetwork,
   fill,
+  style,
   ...props
 }) {
   const isOnline = useIsOnline();
@@ -41,7 +42,7 @@ export function Button({
     <Touchable
       disabled={isDisabled || isLoading}
       aria-busy={isLoading}
-      style={[styles.button, !isCompact && styles.tall, fill && styles.fill, surface]}
+      style={[styles.button, !isCompact && styles.tall, fill && styles.fill, surface, style]}
       {...props}
     >
       {variant === 'primary' && !isDisabled && (

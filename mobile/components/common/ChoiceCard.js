@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { colors, space, tones } from '../../styles/theme.js';
 import { Card } from './Card.js';
 import { IconTile } from './IconTile.js';
-import { Column, Row } from './Layout.js';
+import { Column, Row, SpreadRow } from './Layout.js';
 import { Text } from './Text.js';
 
 export function ChoiceCard({ isSelected, disabled, style, ...props }) {
@@ -40,12 +40,12 @@ export function ChoiceRow({ icon, title, detail, ...props }) {
           isFilled={props.isSelected}
           tone={props.disabled ? 'neutral' : 'primary'}
         />
-        <Row fill wrap gap="xs" justify="space-between">
+        <SpreadRow fill>
           <Text variant="strong" color={props.disabled ? colors.secondary : colors.text}>
             {title}
           </Text>
           {detail && <Text variant="secondary">{detail}</Text>}
-        </Row>
+        </SpreadRow>
       </Row>
     </ChoiceCard>
   );

@@ -11,7 +11,7 @@ export function Hero({ eyebrow, accessory, style, children, ...props }) {
       <View style={[styles.ring, styles.innerRing]} />
       {eyebrow && (
         <Row justify="space-between">
-          <Text variant="eyebrow" color={colors.gold}>
+          <Text variant="eyebrow" color={colors.gold} numberOfLines={2}>
             {eyebrow}
           </Text>
           {accessory}

@@ -1,20 +1,17 @@
 import { getDocumentIcon } from '../../utils/icons.js';
+import { HeadingRow } from '../common/HeadingRow.js';
 import { IconTile } from '../common/IconTile.js';
-import { Column, Row } from '../common/Layout.js';
 import { Text } from '../common/Text.js';
 
 /** The top row of every job card. */
-export function JobHeading({ job, detail, leading, accessory }) {
+export function JobHeading({ job, detail, ...props }) {
   return (
-    <Row>
-      {leading ?? <IconTile icon={getDocumentIcon(job.documentType)} />}
-      <Column fill>
-        <Text variant="heading" numberOfLines={2}>
-          {job.documentType}
-        </Text>
-        <Text variant="secondary">{detail}</Text>
-      </Column>
-      {accessory}
-    </Row>
+    <HeadingRow
+      leading={<IconTile icon={getDocumentIcon(job.documentType)} />}
+      title={job.documentType}
+      {...props}
+    >
+      <Text variant="secondary">{detail}</Text>
+    </HeadingRow>
   );
 }

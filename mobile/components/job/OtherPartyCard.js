@@ -23,7 +23,7 @@ export function OtherPartyCard({ job }) {
   }
   return (
     <Card onPress={() => navigation.navigate('NotaryProfile', { notaryId: person.id })}>
-      <PersonRow person={person} accessory={<Icon name="chevron-forward" size={18} />}>
+      <PersonRow person={person} trailing={<Icon name="chevron-forward" size={18} />}>
         <RatingSummary
           notary={person}
           detail={

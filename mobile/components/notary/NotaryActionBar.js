@@ -1,7 +1,9 @@
 import { isEarlyStart } from '@embossa/domain/appointments.js';
 import { findActionRefusal } from '@embossa/domain/lifecycle.js';
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { useJobAction } from '../../hooks/jobs.js';
+import { space } from '../../styles/theme.js';
 import { canViewerAct } from '../../utils/jobStatusText.js';
 import { showErrorToast } from '../../utils/toasts.js';
 import { Button } from '../common/Button.js';
@@ -14,6 +16,11 @@ export function NotaryActionBar({ job, now, isCompact, onAction }) {
   const navigation = useNavigation();
   const start = useJobAction('start');
   const startRefusal = job.status === 'scheduled' && findActionRefusal(job, 'notary', 'start', now);
+  const canAnnounceArrival = canViewerAct(job, 'announceArrival', now);
+  const buttonProps = {
+    isCompact,
+    ...(canAnnounceArrival ? { style: styles.oneOfThree } : { fill: true }),
+  };
   const startJob = () =>
     isEarlyStart(job, now)
       ? onAction('start')
@@ -26,35 +33,33 @@ export function NotaryActionBar({ job, now, isCompact, onAction }) {
           {startRefusal.message}
         </Text>
       )}
-      <Row gap="sm" align="stretch">
-        <ChatButton job={job} isCompact={isCompact} />
-        {canViewerAct(job, 'announceArrival', now) && (
+      <Row gap="sm" align="stretch" wrap>
+        <ChatButton job={job} {...buttonProps} />
+        {canAnnounceArrival && (
           <Button
             label={job.estimatedArrivalAt ? 'Update ETA' : 'On my way'}
             variant="secondary"
-            isCompact={isCompact}
             needsNetwork
             onPress={() => onAction('announceArrival')}
+            {...buttonProps}
           />
         )}
         {job.status === 'scheduled' && (
           <Button
             label="Start"
-            fill
-            isCompact={isCompact}
             needsNetwork
             disabled={Boolean(startRefusal)}
             isLoading={start.isPending}
             onPress={startJob}
+            {...buttonProps}
           />
         )}
         {canViewerAct(job, 'complete', now) && (
           <Button
             label="Complete"
-            fill
-            isCompact={isCompact}
             needsNetwork
             onPress={() => onAction('complete')}
+            {...buttonProps}
           />
         )}
         {job.endedAt && (
@@ -69,3 +74,8 @@ export function NotaryActionBar({ job, now, isCompact, onAction }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Sized by label instead of equally, so that the row wraps under large text.
+  oneOfThree: { flexGrow: 1, paddingHorizontal: space.md },
+});

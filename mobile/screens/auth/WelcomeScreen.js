@@ -22,40 +22,39 @@ export function WelcomeScreen({ navigation }) {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   return (
-    <ScrollView
-      bounces={false}
-      contentContainerStyle={[styles.page, { paddingBottom: insets.bottom }]}
-    >
+    <Column fill style={{ paddingBottom: insets.bottom }}>
       {isFocused && <StatusBar style="light" />}
-      <Hero style={[styles.hero, { paddingTop: insets.top + 36 }]}>
-        <Row>
-          <Seal size={54} />
-          <Text variant="title" color={colors.onDark}>
-            Embossa
-          </Text>
-        </Row>
-        <Column gap="md">
-          <Text variant="eyebrow" color={colors.gold}>
-            Notaries near you
-          </Text>
-          <Text variant="display" color={colors.onDark} role="heading">
-            {'Get it notarized,\n'}
-            <Text variant="display" color={colors.gold}>
-              wherever you are.
+      <Hero style={[styles.hero, { paddingTop: insets.top }]}>
+        <ScrollView tabIndex={0} contentContainerStyle={styles.pitch}>
+          <Row>
+            <Seal size={54} />
+            <Text variant="title" color={colors.onDark}>
+              Embossa
             </Text>
-          </Text>
-          <Text color={colors.onDarkMuted} style={styles.tagline}>
-            At your kitchen table, your bedside or their office.
-          </Text>
-          {BENEFITS.map(({ icon, text }) => (
-            <Row key={icon}>
-              <IconTile icon={icon} tone="onDark" />
-              <Text variant="strong" color={colors.onDark}>
-                {text}
+          </Row>
+          <Column gap="md">
+            <Text variant="eyebrow" color={colors.gold}>
+              Notaries near you
+            </Text>
+            <Text variant="display" color={colors.onDark} role="heading">
+              {'Get it notarized,\n'}
+              <Text variant="display" color={colors.gold}>
+                wherever you are.
               </Text>
-            </Row>
-          ))}
-        </Column>
+            </Text>
+            <Text color={colors.onDarkMuted} style={styles.tagline}>
+              At your kitchen table, your bedside or their office.
+            </Text>
+            {BENEFITS.map(({ icon, text }) => (
+              <Row key={icon}>
+                <IconTile icon={icon} tone="onDark" />
+                <Text variant="strong" color={colors.onDark}>
+                  {text}
+                </Text>
+              </Row>
+            ))}
+          </Column>
+        </ScrollView>
       </Hero>
       <Column gap="sm" style={styles.actions}>
         <Button label="Create account" onPress={() => navigation.navigate('CreateAccount')} />
@@ -63,21 +62,19 @@ export function WelcomeScreen({ navigation }) {
         <TextButton label="Browse as guest" onPress={() => navigation.navigate('Tabs')} />
         <LegalLinks text="Embossa gives no legal advice." />
       </Column>
-    </ScrollView>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { flexGrow: 1 },
-  hero: {
+  pitch: {
     flexGrow: 1,
     justifyContent: 'space-between',
-    gap: space.xl,
+    gap: space.lg,
     padding: space.xl,
-    borderRadius: 30,
-    borderTopLeftRadius: 0,
-    borderTopRightRadius: 0,
+    paddingTop: 32,
   },
+  hero: { flex: 1, padding: 0, borderRadius: 30, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
   tagline: { marginBottom: space.sm },
   actions: { paddingHorizontal: space.xl, paddingTop: space.xl },
 });

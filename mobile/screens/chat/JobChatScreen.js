@@ -38,7 +38,7 @@ function JobChat({ job, now }) {
         }
       >
         <Touchable onPress={openJob}>
-          <PersonRow person={person} nameLineCount={1}>
+          <PersonRow person={person}>
             <Text variant="caption" numberOfLines={1}>
               {joinDetails(job.documentType, formatJobTime(job, now))}
             </Text>

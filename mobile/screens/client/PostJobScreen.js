@@ -30,12 +30,8 @@ function DraftWizard({ draft, sourceJob, onStartOver }) {
     initialValues: initial.values,
     initialStep: initial.step,
     async onSubmit(input, { location, ...enteredValues }) {
-      const differsFromFirstAttempt = await draft.recordAttempt(enteredValues);
-      const job = await publishJob.mutateAsync({
-        input,
-        idempotencyKey: draft.idempotencyKey,
-        differsFromFirstAttempt,
-      });
+      const attempt = await draft.recordAttempt(enteredValues);
+      const job = await publishJob.mutateAsync({ input, ...attempt });
       await draft.discard();
       navigation.popTo('Tabs', { screen: 'MyJobs' });
       navigation.navigate('JobDetail', { jobId: job.id });
@@ -80,7 +76,7 @@ export function PostJobScreen({ route }) {
   if (!draft || (sourceJobId && !sourceJob)) return <FallbackScreen title={TITLE} query={query} />;
   return (
     <DraftWizard
-      key={draft.idempotencyKey}
+      key={draft.restored ? 'restored' : 'new'}
       draft={draft}
       sourceJob={sourceJob}
       onStartOver={startOver}

@@ -15,7 +15,7 @@ export function BlockedPeopleScreen() {
     <Card>
       <PersonRow
         person={person}
-        accessory={
+        trailing={
           <Button
             label="Unblock"
             aria-label={`Unblock ${person.displayName}`}

@@ -38,7 +38,9 @@ async function showPdf() {
   const viewer = new PDFViewer({ container, eventBus });
   const showPageNumber = ({ pageNumber }) =>
     (position.textContent = `Page ${pageNumber} of ${pdf.numPages}`);
-  eventBus.on('pagesinit', () => (viewer.currentScaleValue = 'page-width'));
+  const fitToWidth = () => (viewer.currentScaleValue = 'page-width');
+  eventBus.on('pagesinit', fitToWidth);
+  window.addEventListener('resize', fitToWidth);
   eventBus.on('pagechanging', showPageNumber);
   viewer.setDocument(pdf);
   showPageNumber({ pageNumber: 1 });

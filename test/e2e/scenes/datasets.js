@@ -21,6 +21,7 @@ const exaggerateScenario = (scenario) => ({
     ...offer,
     priceCents: 499_999 - index,
     message: LONG_TEXT,
+    officeAddress: '600 Pecan Row 78701',
   })),
   messages: scenario.messages?.map((message) =>
     message.fileName

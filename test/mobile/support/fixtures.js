@@ -18,7 +18,7 @@ export const CLIENT = {
   deletionRequestedAt: null,
 };
 
-export const NOTARY = {
+const NOTARY = {
   id: '22222222-2222-4222-8222-222222222222',
   displayName: 'Dana Whitlock',
   photoUrl: null,

@@ -1,4 +1,17 @@
 import { configure } from '@testing-library/react-native';
+import { TurboModuleRegistry } from 'react-native';
+
+// jest-expo has no mocks for the native modules that exist only on Android.
+const core = require('expo-modules-core');
+jest.doMock('expo-modules-core', () => ({
+  ...core,
+  requireNativeModule: (name) =>
+    name.startsWith('ExpoNotificationChannel') ? {} : core.requireNativeModule(name),
+}));
+
+const { getEnforcing } = TurboModuleRegistry;
+TurboModuleRegistry.getEnforcing = (name) =>
+  /^RNC\w+Picker$/.test(name) ? {} : getEnforcing(name);
 
 // A mock without a factory is generated from the installed library, so calling a function that the
 // library doesn't export fails here as it would on a phone.

@@ -60,6 +60,8 @@ export function setUpPhone() {
   });
 
   beforeEach(() => {
+    // The socket and timers update the app on their own, outside any act() call.
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
     phone.fakeApi = createFakeApi();
     api.defaults.adapter = phone.fakeApi.adapter;
     axios.defaults.adapter = phone.fakeApi.adapter;
