@@ -11,11 +11,19 @@ const APP_CONFIG = {
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID },
+  ios: {
+    bundleIdentifier: APP_ID,
+    infoPlist: {
+      NSPhotoLibraryAddUsageDescription:
+        'Embossa saves an image to your photos when you ask it to.',
+    },
+  },
   android: {
     package: APP_ID,
     // The cache holds addresses and messages, which must not reach a cloud backup.
     allowBackup: false,
+    // The system's new-event form needs neither.
+    blockedPermissions: ['android.permission.READ_CALENDAR', 'android.permission.WRITE_CALENDAR'],
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_NAVY },
   },
   extra: { hasGoogleMapsKey: Boolean(googleMapsKey) },
@@ -31,7 +39,8 @@ const APP_CONFIG = {
           'Embossa uses your location to show jobs and notaries near you.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // The App Store requires a text for every API that a library links, used or not.
+        motionUsagePermission: "Embossa doesn't read your motion activity.",
       },
     ],
     [
@@ -42,6 +51,13 @@ const APP_CONFIG = {
         photosPermission:
           'Embossa uses the photos you choose as documents or as your profile picture.',
         microphonePermission: false,
+      },
+    ],
+    [
+      'expo-calendar',
+      {
+        calendarPermission: 'Embossa adds a signing to your calendar when you ask it to.',
+        remindersPermission: "Embossa doesn't read your reminders.",
       },
     ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],

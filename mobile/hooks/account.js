@@ -53,8 +53,13 @@ export function useEraseAccount() {
   });
 }
 
-export const useCounts = () =>
-  useQuery({ queryKey: ['counts'], queryFn: accountApi.getCounts }).data ?? {};
+export function useCounts() {
+  const { user } = useAuth();
+  return (
+    useQuery({ queryKey: ['counts'], queryFn: accountApi.getCounts, enabled: Boolean(user) })
+      .data ?? {}
+  );
+}
 
 export const useOperator = () =>
   useQuery({ queryKey: ['operator'], queryFn: accountApi.getOperator }).data;

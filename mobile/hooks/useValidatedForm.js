@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 /** Puts a failed request's error at its field of `form`, or on the form as a whole. */
 export function showRequestError(form, error) {
@@ -20,6 +21,8 @@ export function useValidatedForm({ schema, defaultValues, onSubmit }) {
   const { errors, isDirty, isSubmitSuccessful, isSubmitting } = form.formState;
 
   async function submitValues(values) {
+    // A KeyboardAvoidingView that mounts next wouldn't notice a keyboard that is already open.
+    Keyboard.dismiss();
     try {
       await onSubmit(values);
     } catch (error) {
@@ -29,7 +32,7 @@ export function useValidatedForm({ schema, defaultValues, onSubmit }) {
 
   return {
     control: form.control,
-    setValue: form.setValue,
+    focusField: form.setFocus,
     submit: () => form.handleSubmit(submitValues)(),
     submitError: errors.root?.server,
     isDirty,

@@ -9,6 +9,8 @@ import { useMemo, useState } from 'react';
 import { useAuth } from '../context/AuthContext.js';
 import { useAccountSync } from '../hooks/account.js';
 import { usePrefetchActiveJobs } from '../hooks/jobs.js';
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
+import { useIsOnline } from '../hooks/useIsOnline.js';
 import { useLiveUpdates } from '../hooks/useLiveUpdates.js';
 import { useNotificationDelivery } from '../hooks/useNotificationDelivery.js';
 import { colors } from '../styles/theme.js';
@@ -42,6 +44,7 @@ export function AppNavigator() {
   const stack = STACKS[user?.role ?? 'guest'];
   const linking = useMemo(() => buildLinking(stack), [stack]);
   const availableRoutes = entryRoutes?.filter(({ name }) => name in stack);
+  useAnnouncement(!useIsOnline() && "You're offline.");
 
   function handleReady() {
     setIsReady(true);

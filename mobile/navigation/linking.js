@@ -1,3 +1,5 @@
+import { getActionFromState } from '@react-navigation/native';
+
 // An id from a link goes into API paths, so it must not be able to add path segments.
 const PARAM_PARSERS = {
   jobId: encodeURIComponent,
@@ -12,6 +14,14 @@ function buildScreenLink({ path, tabs }) {
   };
 }
 
+// Without `pop`, a link to a screen that is already in the stack would move it to the top.
+function getLinkAction(state, config) {
+  const action = getActionFromState(state, config);
+  return action?.type === 'NAVIGATE'
+    ? { ...action, payload: { ...action.payload, pop: true } }
+    : action;
+}
+
 /** React Navigation's `linking` for a stack. Its first screen stays beneath a linked one, for Back. */
 export function buildLinking(stack) {
   const linkedScreens = Object.entries(stack).filter(
@@ -19,6 +29,7 @@ export function buildLinking(stack) {
   );
   return {
     prefixes: ['embossa://'],
+    getActionFromState: getLinkAction,
     config: {
       initialRouteName: Object.keys(stack)[0],
       screens: Object.fromEntries(

@@ -1,4 +1,4 @@
-import { getLocalDate, getLocalTime } from '@embossa/domain/timeZones.js';
+import { getLocalDate, getLocalTime, parseZonedTime } from '@embossa/domain/timeZones.js';
 import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
@@ -7,25 +7,27 @@ import { Sheet } from '../components/common/Sheet.js';
 import { colors } from '../styles/theme.js';
 import { DEVICE_ZONE } from '../utils/labels.js';
 
-// Values are wall-clock text. Picking in UTC keeps the device's zone and its clock changes out.
-const PICKER_ZONE = 'UTC';
+// A time is picked in UTC, where no clock change skips one. A date is picked in the device's zone,
+// because Android's calendar applies its limits there whatever timeZoneName says.
+const TIME_PICKER_ZONE = 'UTC';
 
-const parseDate = (date, time = '12:00') => new Date(`${date}T${time}:00Z`);
+const parseDeviceDate = (date, time) => parseZonedTime(`${date}T${time}`, DEVICE_ZONE).toJSDate();
 
 const formatValue = (mode, date) =>
-  (mode === 'date' ? getLocalDate : getLocalTime)(date, PICKER_ZONE);
+  mode === 'date' ? getLocalDate(date, DEVICE_ZONE) : getLocalTime(date, TIME_PICKER_ZONE);
 
 function buildNativeProps({ mode, value, minimumDate, maximumDate }) {
-  const defaultDate = minimumDate ?? getLocalDate(new Date(), DEVICE_ZONE);
+  if (mode === 'time')
+    return {
+      mode,
+      timeZoneName: TIME_PICKER_ZONE,
+      value: parseZonedTime(value || '12:00', TIME_PICKER_ZONE).toJSDate(),
+    };
   return {
     mode,
-    timeZoneName: PICKER_ZONE,
-    value:
-      mode === 'date'
-        ? parseDate(value || defaultDate)
-        : parseDate(defaultDate, value || undefined),
-    minimumDate: minimumDate && parseDate(minimumDate, '00:00'),
-    maximumDate: maximumDate && parseDate(maximumDate, '23:59'),
+    value: parseDeviceDate(value || minimumDate || getLocalDate(new Date(), DEVICE_ZONE), '12:00'),
+    minimumDate: minimumDate && parseDeviceDate(minimumDate, '00:00'),
+    maximumDate: maximumDate && parseDeviceDate(maximumDate, '23:59'),
   };
 }
 

@@ -25,6 +25,8 @@ export function WebPage({ title, url, onNavigate }) {
       // Neither card pages nor documents may stay in the web view's cache.
       incognito
       startInLoadingState
+      onContentProcessDidTerminate={retry.onPress}
+      onRenderProcessGone={retry.onPress}
       onNavigationStateChange={(state) => onNavigate?.(state.url)}
       renderLoading={() =>
         renderOverlay(<ActivityIndicator aria-label="Loading" color={colors.primary} />)

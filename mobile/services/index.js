@@ -1,3 +1,4 @@
+import { openCalendarForm } from './calendar.js';
 import { DateTimePicker } from './DateTimePicker.js';
 import { clearCache, shareFile, uploadFile } from './fileTransfer.js';
 import { playSuccessHaptic } from './haptics.js';
@@ -17,6 +18,7 @@ export const createPhoneServices = (serverUrl) => ({
   push: createPushService(),
   files: { pickFile, uploadFile, shareFile, clearCache },
   readPosition,
+  openCalendarForm,
   openDirections,
   playSuccessHaptic,
   MapView: isMapAvailable() ? MapView : null,

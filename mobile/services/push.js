@@ -13,7 +13,12 @@ const FOREGROUND_BEHAVIOR = {
 
 const getPayload = (notification) => notification.request.content.data;
 
-const readPermission = async () => (await Notifications.getPermissionsAsync()).status;
+// Android reports "denied" even before the first prompt, so `status` can't be used.
+async function readPermission() {
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (granted) return 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
+}
 
 /** Asks for permission if it is undecided. Resolves to the device token, or null if there is none. */
 async function register() {

@@ -9,7 +9,7 @@ import { countOwnJobs } from '../services/jobs/ownJobs.js';
 import {
   countUnreadNotifications,
   listNotifications,
-  markNotificationsRead,
+  markSelectionRead,
 } from '../services/notifications/history.js';
 import { createNumberParameter } from './queryFields.js';
 
@@ -62,10 +62,10 @@ export const inboxRoutes = [
   {
     method: 'post',
     path: '/me/notifications/read',
-    summary: 'Mark one notification as read, or all without an id',
+    summary: "Mark one notification as read, or a job's apart from messages, or all",
     access: 'user',
-    body: z.object({ id: idField.optional() }),
+    body: z.object({ id: idField.optional(), jobId: idField.optional() }),
     status: 204,
-    handle: (context, { user, body }) => markNotificationsRead(context, user, body),
+    handle: (context, { user, body }) => markSelectionRead(context, user, body),
   },
 ];

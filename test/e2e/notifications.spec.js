@@ -37,6 +37,19 @@ test('a message in the history leads to its chat, also with push denied', async 
   await expect(page.getByRole('log')).toContainText('Running early');
 });
 
+test("opening a job reads its notifications, but not its chat's", async ({ server, openApp }) => {
+  const { client, notary, job } = await createScheduledJob(server);
+  await sendChatMessage(await openApp(notary, `/jobs/${job.id}/chat`), 'Running early');
+  const page = await openApp(client);
+  await expect(getButton(page, 'Notifications, 3 unread')).toBeVisible();
+
+  await pressButton(page, /^Power of Attorney/);
+  await expect(getStatusCard(page)).toBeVisible();
+  await pressButton(page, 'Back');
+
+  await expect(getButton(page, 'Notifications, 1 unread')).toBeVisible();
+});
+
 test('"Mark all as read" clears the badge on the bell', async ({ server, openApp }) => {
   const { client } = await createOfferedJob(server);
   const page = await openApp(client);

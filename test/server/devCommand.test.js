@@ -1,6 +1,6 @@
-import { dropDatabase } from '@embossa/dev/server/databases.js';
-import { createDevConfig } from '@embossa/dev/server/config.js';
 import { rm } from 'node:fs/promises';
+import { createDevConfig } from '@embossa/dev/server/config.js';
+import { dropDatabase } from '@embossa/dev/server/databases.js';
 import { execa } from 'execa';
 import getPort from 'get-port';
 import { createTestDatabase } from '../support/testServer.js';

@@ -33,6 +33,7 @@ export const createBrowserServices = (serverUrl) => ({
   openDirections: async (address) =>
     showToast({ title: 'A phone opens its maps app', text: address, icon: 'navigate-outline' }),
   playSuccessHaptic() {},
+  openCalendarForm: null,
   MapView: null,
   WebPage,
   DateTimePicker,

@@ -72,7 +72,7 @@ export function ListingCard({ job, origin }) {
   const openAfterSignIn = useOpenAfterSignIn();
   const { user } = useAuth();
   return (
-    <Card role="group" aria-label={`${job.documentType} in ${job.zip}`}>
+    <Card testID={`${job.documentType} in ${job.zip}`}>
       <Touchable onPress={() => navigation.navigate('JobDetail', { jobId: job.id })}>
         <ListingSummary job={job} origin={origin} />
       </Touchable>

@@ -33,7 +33,14 @@ function ZipSheet({ origin, locationError, onChange, onClose }) {
   });
 
   return (
-    <FormSheet title="Search near" form={form} confirmLabel="Search" onClose={onClose}>
+    <FormSheet
+      title="Search near"
+      form={form}
+      confirmLabel="Search"
+      onClose={onClose}
+      // On Android, autoFocus runs before the modal can show a keyboard.
+      onShow={() => form.focusField('address')}
+    >
       {locationError && (
         <Notice tone="warning" icon="locate-outline" text={locationError.message} />
       )}
@@ -44,7 +51,6 @@ function ZipSheet({ origin, locationError, onChange, onClose }) {
         label="ZIP code"
         icon="location-outline"
         placeholder={origin?.zip}
-        autoFocus
         onSubmitEditing={form.submit}
       />
       {origin && (

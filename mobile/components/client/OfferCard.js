@@ -19,7 +19,7 @@ export function OfferCard({ job, offer, highlights, now, onAccept }) {
   const navigation = useNavigation();
   const { notary, office, proposedStart } = offer;
   return (
-    <Card role="group" aria-label={`Offer from ${notary.displayName}`}>
+    <Card testID={`Offer from ${notary.displayName}`}>
       <Touchable onPress={() => navigation.navigate('NotaryProfile', { notaryId: notary.id })}>
         <PersonRow
           person={notary}

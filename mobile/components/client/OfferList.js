@@ -98,7 +98,7 @@ export function ClosedOffers({ job }) {
   const offers = job.offers.filter(({ status }) => status === 'declined' || status === 'withdrawn');
   if (offers.length === 0) return null;
   return (
-    <Card title="Other offers" role="group" aria-label="Other offers">
+    <Card title="Other offers" testID="Other offers">
       {offers.map((offer) => (
         <PersonRow
           key={offer.id}

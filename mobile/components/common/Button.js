@@ -27,7 +27,7 @@ export function Button({
   trailingIcon,
   variant = 'primary',
   isCompact,
-  isLoading,
+  isLoading = false,
   disabled,
   needsNetwork,
   fill,
@@ -40,8 +40,10 @@ export function Button({
 
   return (
     <Touchable
+      // Android keeps its last state for an undefined value, and reads "busy" without a label.
       disabled={isDisabled || isLoading}
       aria-busy={isLoading}
+      aria-label={label}
       style={[styles.button, !isCompact && styles.tall, fill && styles.fill, surface, style]}
       {...props}
     >

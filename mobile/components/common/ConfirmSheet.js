@@ -15,10 +15,11 @@ export function ConfirmSheet({
   error,
   onConfirm,
   onClose,
+  onShow,
   children,
 }) {
   return (
-    <Sheet title={title} onClose={onClose} closesOnBackdrop={!children}>
+    <Sheet title={title} onClose={onClose} onShow={onShow} closesOnBackdrop={!children}>
       {Boolean(text) && <Text color={colors.secondary}>{text}</Text>}
       {children}
       <ErrorNotice error={error} />

@@ -18,11 +18,12 @@ export function EmptyState({ icon, tone, title, text, action }) {
           {text}
         </Text>
       )}
-      {action && <Button {...action} />}
+      {action && <Button {...action} style={styles.action} />}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   container: { paddingVertical: 40, paddingHorizontal: space.xl },
+  action: { marginTop: space.sm, paddingHorizontal: space.xl },
 });

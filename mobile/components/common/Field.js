@@ -1,9 +1,11 @@
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { colors, radii, space, tones } from '../../styles/theme.js';
 import { Column, Row } from './Layout.js';
 import { Text } from './Text.js';
 
 export function FieldError({ message }) {
+  useAnnouncement(message);
   return message ? (
     <Text variant="secondary" tone="danger" role="alert">
       {message}

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { radii, space, tones } from '../../styles/theme.js';
 import { Icon } from './Icon.js';
 import { Column, Row } from './Layout.js';
@@ -14,6 +15,9 @@ export function Notice({
   children,
   ...props
 }) {
+  useAnnouncement(
+    ['alert', 'status'].includes(props.role) && [title, text].filter(Boolean).join('. '),
+  );
   const Surface = onPress ? Touchable : View;
   return (
     <Surface

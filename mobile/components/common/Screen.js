@@ -1,8 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from '../../styles/theme.js';
+import { FormScrollView } from './FormScrollView.js';
 import { OfflineBanner } from './OfflineBanner.js';
 
 /** The frame of every screen: safe areas, `header`, offline banner, content and the sticky `footer`. */
@@ -29,14 +30,7 @@ export function Screen({ header, footer, offlineConsequence, children }) {
 
 export function ScrollContent(props) {
   // tabIndex lets a hardware keyboard scroll content that has no control in it.
-  return (
-    <ScrollView
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-      {...props}
-    />
-  );
+  return <FormScrollView tabIndex={0} contentContainerStyle={styles.content} {...props} />;
 }
 
 /** Filters that stay in place above a list. */

@@ -1,14 +1,9 @@
-import {
-  Animated,
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-} from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { Animated, KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEntranceProgress } from '../../hooks/useEntranceProgress.js';
 import { colors, radii, space } from '../../styles/theme.js';
+import { FormScrollView } from './FormScrollView.js';
 import { IconButton } from './IconButton.js';
 import { Row } from './Layout.js';
 import { OfflineBanner } from './OfflineBanner.js';
@@ -18,11 +13,14 @@ import { Text } from './Text.js';
 export function Sheet({
   title,
   onClose,
+  visible = true,
   closesOnBackdrop = true,
   isFullHeight,
   children,
   ...modalProps
 }) {
+  // A modal would otherwise cover a screen that a link or notification opens.
+  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const translateY = useEntranceProgress().interpolate({
     inputRange: [0, 1],
@@ -31,6 +29,7 @@ export function Sheet({
 
   return (
     <Modal
+      visible={visible && isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -68,9 +67,7 @@ export function Sheet({
           {isFullHeight ? (
             children
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
+            <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
           )}
         </Animated.View>
       </KeyboardAvoidingView>

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { IconButton } from './IconButton.js';
 import { Row } from './Layout.js';
 import { ListRow } from './ListRow.js';
@@ -6,6 +6,12 @@ import { Text } from './Text.js';
 
 export function Stepper({ label, detail, range, value, onChange }) {
   const noun = label.toLowerCase();
+
+  function changeValue(nextValue) {
+    onChange(nextValue);
+    AccessibilityInfo.announceForAccessibility(`${label}: ${nextValue}`);
+  }
+
   return (
     <ListRow title={label} detail={detail}>
       <Row gap="xs">
@@ -13,16 +19,16 @@ export function Stepper({ label, detail, range, value, onChange }) {
           icon="remove"
           label={`Fewer ${noun}`}
           disabled={value <= range.min}
-          onPress={() => onChange(value - 1)}
+          onPress={() => changeValue(value - 1)}
         />
-        <Text variant="heading" align="center" aria-live="polite" style={styles.value}>
+        <Text variant="heading" align="center" style={styles.value}>
           {value}
         </Text>
         <IconButton
           icon="add"
           label={`More ${noun}`}
           disabled={value >= range.max}
-          onPress={() => onChange(value + 1)}
+          onPress={() => changeValue(value + 1)}
         />
       </Row>
     </ListRow>

@@ -17,7 +17,7 @@ export function JobDocuments({ job, now }) {
   if (!canAdd && job.documents.length === 0) return null;
 
   return (
-    <Card title="Documents" role="group" aria-label="Documents">
+    <Card title="Documents" testID="Documents">
       {job.documents.map((document) => {
         const isOwn = document.uploaderId === user.id;
         return (

@@ -1,6 +1,7 @@
 import { MODE_LABELS } from '@embossa/domain/catalog.js';
 import { isParty } from '@embossa/domain/lifecycle.js';
 import { formatLocality } from '@embossa/domain/text.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { colors } from '../../styles/theme.js';
 import { describeJobStatus } from '../../utils/jobStatusText.js';
 import { formatJobTime } from '../../utils/labels.js';
@@ -14,14 +15,14 @@ export function JobHero({ job, now }) {
   const { headline, detail } = isOwnJob
     ? describeJobStatus(job, now)
     : { headline: job.documentType };
+  useAnnouncement(headline);
   return (
     <Hero
       eyebrow={isOwnJob ? job.documentType : `${MODE_LABELS[job.mode]} signing`}
       accessory={<StatusPill status={job.status} />}
-      role="group"
-      aria-label="Status"
+      testID="Status"
     >
-      <Text variant="title" color={colors.onDark} role="heading" aria-live="polite">
+      <Text variant="title" color={colors.onDark} role="heading">
         {headline}
       </Text>
       {Boolean(detail) && (

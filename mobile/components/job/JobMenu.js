@@ -1,8 +1,11 @@
+import { buildCalendarEvent } from '@embossa/domain/calendarEvent.js';
 import { BOOKED_STATUSES } from '@embossa/domain/catalog.js';
 import { isParty } from '@embossa/domain/lifecycle.js';
 import { useNavigation } from '@react-navigation/native';
+import { useServices } from '../../context/ServicesContext.js';
 import { useShareCalendarFile } from '../../hooks/files.js';
 import { canViewerAct } from '../../utils/jobStatusText.js';
+import { showErrorToast } from '../../utils/toasts.js';
 import { MenuButton } from '../common/MenuButton.js';
 import { useSafetyMenu } from '../safety/useSafetyMenu.js';
 
@@ -15,9 +18,28 @@ function getSafetySubject(job) {
   };
 }
 
+// A phone's calendar isn't a share target, so the .ics file is a separate action there.
+function useCalendarActions(job) {
+  const { openCalendarForm } = useServices();
+  const shareCalendarFile = useShareCalendarFile();
+  const addAction = { icon: 'calendar-outline', title: 'Add to calendar' };
+  const shareAction = {
+    icon: 'share-outline',
+    title: 'Share as a calendar file',
+    onPress: () => shareCalendarFile.mutate(job.id),
+  };
+  if (!openCalendarForm) return [{ ...shareAction, ...addAction }];
+
+  const addEvent = () =>
+    openCalendarForm(buildCalendarEvent(job)).catch(() =>
+      showErrorToast({ message: "Your calendar couldn't be opened." }),
+    );
+  return [{ ...addAction, onPress: addEvent }, shareAction];
+}
+
 export function JobMenu({ job, now, onAction }) {
   const navigation = useNavigation();
-  const shareCalendarFile = useShareCalendarFile();
+  const calendarActions = useCalendarActions(job);
   const { safetyActions, safetySheets } = useSafetyMenu(getSafetySubject(job));
   const jobId = job.id;
   const isBooked = isParty(job.viewerRole) && BOOKED_STATUSES.includes(job.status);
@@ -30,11 +52,7 @@ export function JobMenu({ job, now, onAction }) {
       title: 'Edit job',
       onPress: () => navigation.navigate('EditJob', { jobId }),
     }),
-    isBooked && {
-      icon: 'calendar-outline',
-      title: 'Add to calendar',
-      onPress: () => shareCalendarFile.mutate(jobId),
-    },
+    ...(isBooked ? calendarActions : []),
     offerAction('proposeTime', { icon: 'time-outline', title: 'Propose a new time' }),
     job.endedAt &&
       job.acceptedOfferId && {

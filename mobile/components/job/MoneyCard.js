@@ -43,12 +43,7 @@ export function MoneyCard({ job, now }) {
   const earning = summarizeEarning(job);
   const isClient = job.viewerRole === 'client';
   return (
-    <Card
-      title="Payment"
-      accessory={<Pill label={label} tone={tone} />}
-      role="group"
-      aria-label="Payment"
-    >
+    <Card title="Payment" accessory={<Pill label={label} tone={tone} />} testID="Payment">
       <PriceBreakdown offer={offer} />
       {refundedCents && (
         <ValueRow label="Refund" value={formatMoney(refundedCents)} tone="success" />

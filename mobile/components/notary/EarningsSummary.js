@@ -18,7 +18,7 @@ function formatBarAmount(cents) {
 
 function PeriodTotal({ label, cents }) {
   return (
-    <Column fill accessible role="group" aria-label={`${label}: ${formatMoney(cents)}`}>
+    <Column fill accessible testID={label} aria-label={`${label}: ${formatMoney(cents)}`}>
       <Text variant="caption" color={colors.onDarkMuted}>
         {label}
       </Text>

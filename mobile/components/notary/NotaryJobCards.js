@@ -18,7 +18,7 @@ import { OfferButton, OwnOfferTerms } from './OwnOffer.js';
 function JobCard({ job, buttons, children }) {
   const navigation = useNavigation();
   return (
-    <Card role="group" aria-label={job.documentType}>
+    <Card testID={job.documentType}>
       <Touchable onPress={() => navigation.navigate('JobDetail', { jobId: job.id })}>
         <Column gap="sm">{children}</Column>
       </Touchable>

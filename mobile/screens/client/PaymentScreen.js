@@ -136,7 +136,7 @@ function Checkout({ job, now, offerId }) {
             </Text>
           </PersonRow>
         </Card>
-        <Card role="group" aria-label="Amount">
+        <Card testID="Amount">
           <PriceBreakdown offer={offer} />
           <Divider />
           <ValueRow isTotal label="Total" value={total} />

@@ -21,6 +21,7 @@ import { VisitorActionBar } from '../../components/job/VisitorActionBar.js';
 import { NotaryActionBar } from '../../components/notary/NotaryActionBar.js';
 import { OfferButton, OwnOfferCard } from '../../components/notary/OwnOffer.js';
 import { ClientReviewCard } from '../../components/profile/Reviews.js';
+import { useJobReadReceipt } from '../../hooks/notifications.js';
 
 const ACTION_BARS = {
   client: ClientActionBar,
@@ -72,6 +73,7 @@ function ListingSections({ job, now }) {
 
 function JobDetail({ job, now }) {
   const { openAction, actionSheet } = useJobActionSheets();
+  useJobReadReceipt(job.id);
   const sharedProps = { job, now, onAction: (action) => openAction(action, job) };
   const Sections = isParty(job.viewerRole) ? PartySections : ListingSections;
   const ActionBar = ACTION_BARS[job.viewerRole];

@@ -49,7 +49,7 @@ export function NotificationHistoryScreen({ navigation }) {
     <IconButton
       icon="checkmark-done"
       label="Mark all as read"
-      onPress={() => markRead.mutate(undefined, { onError: showErrorToast })}
+      onPress={() => markRead.mutate({}, { onError: showErrorToast })}
     />
   );
   const openAlerts = {

@@ -18,6 +18,13 @@ export async function markNotificationsRead({ clock, models }, user, where) {
   );
 }
 
+/** Opening a job doesn't show its chat, so a selection by `jobId` leaves messages unread. */
+export const markSelectionRead = (context, user, selection) =>
+  markNotificationsRead(context, user, {
+    ...selection,
+    ...(selection.jobId && { type: { [Op.ne]: 'message' } }),
+  });
+
 export const deleteOldNotifications = ({ clock, models }) =>
   models.Notification.destroy({
     where: { createdAt: { [Op.lt]: addDays(clock.now(), -RETENTION_DAYS) } },

@@ -2,7 +2,8 @@
 
 export const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
 
-export const getGroup = (scope, name) => scope.getByRole('group', { name, exact: true });
+/** A card, by its testID. A label on the card would hide its text from TalkBack. */
+export const getGroup = (scope, testId) => scope.getByTestId(testId).filter({ visible: true });
 
 export const getField = (scope, name) => scope.getByRole('textbox', { name, exact: true });
 

@@ -73,7 +73,7 @@ test('a message written with no network is queued, then sent', async () => {
 test('in the background, a notification goes to the system tray', async () => {
   await launchToMyJobs();
   await setAppState('background');
-  Notifications.getPermissionsAsync.mockResolvedValue({ status: 'granted' });
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
 
   phone.io.emit('notification:new', MESSAGE_NOTIFICATION);
 

@@ -37,8 +37,18 @@ test('register creates a notification channel on Android only', async () => {
   );
 });
 
+test('a permission that was never asked for is undetermined, although Android calls it denied', async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({
+    status: 'denied',
+    granted: false,
+    canAskAgain: true,
+  });
+
+  expect(await push.readPermission()).toBe('undetermined');
+});
+
 test('present shows nothing without permission', async () => {
-  Notifications.getPermissionsAsync.mockResolvedValue({ status: 'denied' });
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: false });
 
   await push.present(MESSAGE_NOTIFICATION);
 

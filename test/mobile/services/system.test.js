@@ -1,10 +1,13 @@
+import { buildCalendarEvent } from '@embossa/domain/calendarEvent.js';
 import { createPhoneServices } from '@embossa/mobile/services/index.js';
 import NetInfo from '@react-native-community/netinfo';
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { createEventInCalendarAsync } from 'expo-calendar/legacy';
 import { notificationAsync } from 'expo-haptics';
 import { Linking, Platform } from 'react-native';
+import { JOB } from '../support/fixtures.js';
 
-const { network, openDirections, playSuccessHaptic, WebPage } =
+const { network, openCalendarForm, openDirections, playSuccessHaptic, WebPage } =
   createPhoneServices('https://embossa.example');
 
 test("reachability is probed at Embossa's server instead of Google's", () => {
@@ -30,6 +33,16 @@ test("directions open the platform's maps app, with the address as one parameter
     android: 'geo:0,0?q=A%26W%20%234',
   };
   expect(Linking.openURL).toHaveBeenCalledWith(expectedUrls[Platform.OS]);
+});
+
+test("the system's calendar form opens with the appointment filled in", async () => {
+  await openCalendarForm(buildCalendarEvent(JOB));
+
+  expect(createEventInCalendarAsync.mock.calls[0][0]).toMatchObject({
+    title: 'Notary signing: Deed',
+    startDate: new Date(JOB.appointmentAt),
+    location: JOB.address,
+  });
 });
 
 test('a success plays the success haptic', () => {

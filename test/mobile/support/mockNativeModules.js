@@ -15,6 +15,7 @@ TurboModuleRegistry.getEnforcing = (name) =>
 
 // A mock without a factory is generated from the installed library, so calling a function that the
 // library doesn't export fails here as it would on a phone.
+jest.mock('expo-calendar/legacy');
 jest.mock('expo-document-picker');
 jest.mock('expo-haptics');
 jest.mock('expo-image-picker');

@@ -27,7 +27,7 @@ function resetDevice() {
   jest.clearAllMocks();
   SecureStore.getItemAsync.mockResolvedValue(JSON.stringify({ token: TOKEN, userId: CLIENT.id }));
   Linking.getInitialURL.mockResolvedValue(null);
-  Notifications.getPermissionsAsync.mockResolvedValue({ status: 'undetermined' });
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
   Notifications.getLastNotificationResponse.mockReturnValue(null);
   Notifications.addNotificationReceivedListener.mockReturnValue(SUBSCRIPTION);
   Notifications.addNotificationResponseReceivedListener.mockReturnValue(SUBSCRIPTION);
