@@ -7,7 +7,7 @@ import { readBody } from '../support/actors.js';
 import { createCompletedJob, createScheduledJob } from '../support/jobs.js';
 import { test } from './support/fixtures.js';
 import { scrollUntilVisible, sendChatMessage, setCondition, setTime } from './support/flows.js';
-import { getButton, getField, getText, pressButton } from './support/ui.js';
+import { getButton, getField, getText } from './support/ui.js';
 
 let client;
 let notary;
