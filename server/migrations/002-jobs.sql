@@ -49,7 +49,8 @@ CREATE TABLE jobs (
 );
 CREATE INDEX jobs_open_by_centroid ON jobs (lat, lng, id, "documentCategory") WHERE status = 'open';
 CREATE INDEX jobs_open_by_age ON jobs ("createdAt", id) WHERE status = 'open';
-CREATE INDEX jobs_active_by_window_end ON jobs (status, "windowEnd") WHERE status IN ('open', 'scheduled', 'in_progress');
+CREATE INDEX jobs_active_by_window_end ON jobs (status, "windowEnd") INCLUDE (id)
+  WHERE status IN ('open', 'scheduled', 'in_progress');
 CREATE INDEX jobs_by_notary ON jobs ("notaryId", status) WHERE "notaryId" IS NOT NULL;
 CREATE INDEX jobs_by_reminder ON jobs ("nextReminderAt") WHERE "nextReminderAt" IS NOT NULL;
 CREATE INDEX jobs_unpaid ON jobs ("appointmentAt") WHERE "isPaymentDue";

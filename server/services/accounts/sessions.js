@@ -19,7 +19,7 @@ const FIND_SESSION = {
     WHERE s."tokenHash" = ANY(array(SELECT unnest($1::text[])))`,
 };
 
-export const hashToken = (token) => hash('sha256', token);
+const hashToken = (token) => hash('sha256', token);
 
 export async function createSession({ clock, models, transaction }, userId) {
   const token = randomBytes(SESSION_TOKEN_BYTES).toString('base64url');

@@ -10,8 +10,6 @@ export const SUMMARY_COLUMNS = `${LISTING_COLUMNS},
   j."proposedAppointmentAt", j."proposedBy", j."nextReminderAt", j."isPaymentDue", j."isReviewed", j."escalatedAt",
   j."endedAt", j."cancelReason", j."disputeStatus", j."notifiedNotaryCount"`;
 
-export const DETAIL_COLUMNS = `${SUMMARY_COLUMNS}, j.notes, j."arrivalDetails"`;
-
 export const OFFER_COLUMNS = `
   o.id, o."jobId", o."notaryId", o."priceCents", o."travelCents", o."proposedStart", o.message, o.office, o.status,
   o."declineReason", o."createdAt"`;

@@ -2,13 +2,13 @@ import { hasPassed } from '@embossa/domain/instants.js';
 import { getEffectiveStatus, getViewerRole, isParty } from '@embossa/domain/lifecycle.js';
 import { NotFoundError } from '../../errors.js';
 import { NOTARY_COLUMNS } from '../notaries/directory.js';
-import { DETAIL_COLUMNS, OFFER_COLUMNS, selectPerson } from './columns.js';
+import { OFFER_COLUMNS, selectPerson, SUMMARY_COLUMNS } from './columns.js';
 import { applyExpiry } from './expiry.js';
 
 const FIND_DETAIL = {
   name: 'find-job-detail',
   text: `
-    SELECT ${DETAIL_COLUMNS},
+    SELECT ${SUMMARY_COLUMNS}, j.notes, j."arrivalDetails",
       ${selectPerson('j."clientId"')} AS client,
       (SELECT to_json(notary) FROM (
          SELECT ${NOTARY_COLUMNS}, u."deletedAt"

@@ -7,11 +7,10 @@ import { ApiError, ConflictError, FieldError, UnauthenticatedError } from '../..
 import { InactiveAccountError } from '../accounts/users.js';
 import { geocodeAddress } from '../geocoding/geocode.js';
 import { buildEnqueueSql } from '../queue.js';
-import { DETAIL_COLUMNS } from './columns.js';
 import { readJobDetail } from './detail.js';
 
 // One statement, and so one transaction and one round trip. FOR SHARE waits for lockUser, so an
-// account can't gain a job while it is being closed. With no job inserted, only `client` is set.
+// account can't gain a job while it is being closed. `job` is null if none was inserted.
 const INSERT_JOB = defineStatement(
   'insert-job',
   `WITH client AS (
@@ -30,9 +29,9 @@ const INSERT_JOB = defineStatement(
     INSERT INTO job_events ("jobId", type, "actorId", "actorRole", "createdAt")
     SELECT id, 'posted', "clientId", 'client', "createdAt" FROM j RETURNING *
   )
-  SELECT ${DETAIL_COLUMNS}, to_json(client) AS client, (SELECT json_agg(event) FROM event) AS events,
+  SELECT (SELECT to_json(j) FROM j) AS job, to_json(client) AS client, (SELECT json_agg(event) FROM event) AS events,
     (SELECT task.id FROM j, ${buildEnqueueSql('announceJob', "json_build_object('jobId', j.id)")} task) AS "taskId"
-  FROM client LEFT JOIN j ON true`,
+  FROM client`,
 );
 
 // The rest of what readJobDetail would return for a new job.
@@ -60,9 +59,10 @@ export const deriveJobColumns = ({ documentType, mode, address }) => ({
 
 async function createJob(context, user, input, idempotencyKey) {
   const now = context.clock.now();
+  const { windowStart, windowEnd } = input;
   const derivedColumns = deriveJobColumns(input);
   assertValidWindow(input, now);
-  const [job] = await context.runStatement(INSERT_JOB, {
+  const [{ job, client, events }] = await context.runStatement(INSERT_JOB, {
     witnessCount: 0,
     language: DEFAULT_LANGUAGE,
     ...input,
@@ -70,15 +70,20 @@ async function createJob(context, user, input, idempotencyKey) {
     id: randomUUID(),
     clientId: user.id,
     idempotencyKey,
-    nextReminderAt: getNextReminderTime({ status: 'open', windowStart: input.windowStart }, now),
+    nextReminderAt: getNextReminderTime({ status: 'open', windowStart }, now),
     createdAt: now,
   });
-  if (job.client.deletedAt || job.client.suspendedAt) throw new UnauthenticatedError();
-  if (!job.client.isActive) throw new InactiveAccountError();
-  if (!job.id) throw new ConflictError('duplicate_job', 'This job has already been published.');
+  if (client.deletedAt || client.suspendedAt) throw new UnauthenticatedError();
+  if (!client.isActive) throw new InactiveAccountError();
+  if (!job) throw new ConflictError('duplicate_job', 'This job has already been published.');
 
   context.realtime.emitToUsers([user.id], 'job:status', { jobId: job.id, status: job.status });
-  return { ...job, ...NO_ACTIVITY };
+  // to_json writes instants with an offset, and the API writes them with "Z".
+  return Object.assign(
+    job,
+    { windowStart, windowEnd, createdAt: now, client, events },
+    NO_ACTIVITY,
+  );
 }
 
 /** Returns the job's detail. A repeated `idempotencyKey` returns the first job. */
