@@ -3,9 +3,11 @@ import { findActionRefusal } from './lifecycle.js';
 
 export const CONTACT_CLOSED_MESSAGE = 'You can no longer message this person.';
 
-/** A block closes the chat only once the job between the two has ended. */
+/** A job that is going ahead keeps its chat, even between a blocked pair. */
+export const isChatRequired = (job) => BOOKED_STATUSES.includes(job.status) && !job.escalatedAt;
+
 export const isContactClosed = (job, { isBlocked, hasDeletedParty }) =>
-  hasDeletedParty || (isBlocked && !BOOKED_STATUSES.includes(job.status));
+  !isChatRequired(job) && (isBlocked || hasDeletedParty);
 
 /** Why the chat of a presented `job` is read-only, or null while it is open. */
 export const getReadOnlyReason = (job, now) =>

@@ -1,4 +1,4 @@
-import { isSameInstant } from './instants.js';
+import { isSameInstant, toMillis } from './instants.js';
 
 const INSTANT_FIELDS = ['windowStart', 'windowEnd'];
 const OFFER_PRESERVING_FIELDS = ['notes', 'budgetCents', 'arrivalDetails'];
@@ -15,3 +15,16 @@ export const changesWindow = (changedFields) =>
 
 export const invalidatesOffers = (changedFields) =>
   changedFields.some((field) => !OFFER_PRESERVING_FIELDS.includes(field));
+
+/** Identifies the public terms that an offer is made on. It changes when one of them is edited. */
+export const buildTermsKey = (job) =>
+  [
+    job.documentType,
+    job.mode,
+    job.zip,
+    toMillis(job.windowStart),
+    toMillis(job.windowEnd),
+    job.signerCount,
+    job.witnessCount,
+    job.language,
+  ].join('|');

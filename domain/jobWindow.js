@@ -67,12 +67,15 @@ function resolveDayPartWindow({ date, preset }, timeZone, now) {
     : { window: { windowStart, windowEnd } };
 }
 
-// Without an endDate, an endTime before startTime means that the window crosses midnight.
+/** Without an endDate, an endTime before startTime means that the window crosses midnight. */
+export const getImpliedEndDate = ({ date, startTime, endTime }) =>
+  addCalendarDays(date, endTime < startTime ? 1 : 0);
+
 function resolveExactWindow({ date, startTime, endDate, endTime }, timeZone) {
   if (!startTime || !endTime) return { error: 'Choose a part of the day, or both exact times.' };
   const start = resolveLocalTime(date, startTime, timeZone);
   const end = resolveLocalTime(
-    endDate ?? addCalendarDays(date, endTime < startTime ? 1 : 0),
+    endDate ?? getImpliedEndDate({ date, startTime, endTime }),
     endTime,
     timeZone,
   );

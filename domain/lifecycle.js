@@ -90,7 +90,22 @@ export const JOB_ACTIONS = {
   },
 
   cancel: { from: ['open', 'scheduled'], to: 'cancelled', by: PARTIES, event: 'cancelled' },
-  cancelOnBlock: { from: BOOKED_STATUSES, to: 'cancelled', by: PARTIES, event: 'cancelled' },
+  // A client can't take back the price of a signing in progress by blocking. The operator rules.
+  cancelOnBlock: {
+    from: BOOKED_STATUSES,
+    to: 'cancelled',
+    by: PARTIES,
+    event: 'cancelled',
+    when: (job, now, role) => role === 'notary' || job.status === 'scheduled',
+    otherwise: 'The signing is already in progress.',
+  },
+  escalateOnBlock: {
+    from: ['in_progress'],
+    by: ['client'],
+    event: 'escalated',
+    when: (job) => !job.escalatedAt,
+    otherwise: 'This job is already with Embossa support.',
+  },
   reportNoShow: {
     from: ['scheduled'],
     to: 'cancelled',

@@ -21,6 +21,10 @@ const offerFields = {
     forbidNotario(forbidPhoneNumbers(createMultilineField(OFFER_MESSAGE_MAX_LENGTH))),
   ),
   officeAddress: makeOptional(createMultilineField(ADDRESS_MAX_LENGTH)),
+  termsKey: z
+    .string()
+    .optional()
+    .describe('Refuses the offer if buildTermsKey of the job differs.'),
   confirmsAuthority: z.boolean('Answer yes or no.').default(false),
 };
 

@@ -16,11 +16,15 @@ function createDraft(storage, storageKey, restored) {
    * Call before each publish, since an earlier one may have succeeded unseen. Values changed within
    * one visit correct that job. Values changed on a later visit describe a new one.
    */
-  async function recordAttempt(values) {
+  async function recordAttempt(values, termsKey) {
     const attempt = JSON.stringify(values);
     const isNewJob = attemptsOfThisVisit.size === 0 && attempt !== content.lastAttempt;
     attemptsOfThisVisit.add(attempt);
-    await saveChanges({ lastAttempt: attempt, ...(isNewJob && { idempotencyKey: randomUUID() }) });
+    await saveChanges({
+      lastAttempt: attempt,
+      lastTermsKey: termsKey,
+      ...(isNewJob && { idempotencyKey: randomUUID() }),
+    });
     return {
       idempotencyKey: content.idempotencyKey,
       differsFromFirstAttempt: attemptsOfThisVisit.size > 1,

@@ -78,9 +78,16 @@ export function useJobWizard({ initialValues, initialStep, editedJob, onSubmit }
   }
 
   function goBack() {
-    setReturnsToReview(false);
-    setStep(WIZARD_STEPS[WIZARD_STEPS.indexOf(step) - 1]);
+    setStep(
+      returnsToReview && step !== 'review'
+        ? 'review'
+        : WIZARD_STEPS[WIZARD_STEPS.indexOf(step) - 1],
+    );
+    setReturnsToReview(Boolean(editedJob));
   }
 
-  return { form, step, editedJob, isBusy, goForward, goBack, editStep };
+  // An edit starts at the review step, so it has no step before that.
+  const canGoBack = step === 'review' ? !editedJob : returnsToReview || step !== WIZARD_STEPS[0];
+
+  return { form, step, editedJob, isBusy, canGoBack, goForward, goBack, editStep };
 }

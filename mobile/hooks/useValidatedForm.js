@@ -18,7 +18,7 @@ export function showRequestError(form, error) {
 /** A react-hook-form that validates with a zod `schema`, and passes its output to `onSubmit`. */
 export function useValidatedForm({ schema, defaultValues, onSubmit }) {
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
-  const { errors, isDirty, isSubmitSuccessful, isSubmitting } = form.formState;
+  const { errors, isDirty, isSubmitSuccessful, isSubmitted, isSubmitting } = form.formState;
 
   async function submitValues(values) {
     // A KeyboardAvoidingView that mounts next wouldn't notice a keyboard that is already open.
@@ -37,6 +37,7 @@ export function useValidatedForm({ schema, defaultValues, onSubmit }) {
     submitError: errors.root?.server,
     isDirty,
     isSubmitSuccessful,
+    isSubmitted,
     isSubmitting,
   };
 }

@@ -3,10 +3,11 @@ import {
   getDocumentCategory,
   OTHER_DOCUMENT_TYPE,
 } from '@embossa/domain/catalog.js';
-import { resolveWindow } from '@embossa/domain/jobWindow.js';
+import { getImpliedEndDate, resolveWindow } from '@embossa/domain/jobWindow.js';
 import { formatDecimal } from '@embossa/domain/money.js';
 import { createAmountInput } from '@embossa/domain/schemas/fields.js';
 import { jobSchema } from '@embossa/domain/schemas/jobs.js';
+import { formatLocality } from '@embossa/domain/text.js';
 import { getLocalDate, getLocalTime } from '@embossa/domain/timeZones.js';
 
 export const EMPTY_TIMING = {
@@ -43,15 +44,33 @@ export const buildGeocodeRequest = ({ address, mode }) => ({
 });
 
 export function convertWindowToTiming({ windowStart, windowEnd }, timeZone) {
-  const date = getLocalDate(windowStart, timeZone);
-  const endDate = getLocalDate(windowEnd, timeZone);
-  return {
-    preset: null,
-    date,
+  const timing = {
+    ...EMPTY_TIMING,
+    date: getLocalDate(windowStart, timeZone),
     startTime: getLocalTime(windowStart, timeZone),
-    endDate: endDate === date ? null : endDate,
     endTime: getLocalTime(windowEnd, timeZone),
   };
+  const endDate = getLocalDate(windowEnd, timeZone);
+  // An end date that the times already imply is left out, so that it follows them when they change.
+  return endDate === getImpliedEndDate(timing) ? timing : { ...timing, endDate };
+}
+
+/** `address` with `location` in place of whatever city, state and ZIP code it ended with. */
+export function replaceLocality(address, location) {
+  const withoutZip = address.replace(/[\s,]*\b\d{5}(-\d{4})?\W*$/, '');
+  const cityIndex = withoutZip.toLowerCase().lastIndexOf(location.city.toLowerCase());
+  const endsWithCity =
+    cityIndex >= 0 &&
+    ['', location.state].includes(
+      withoutZip
+        .slice(cityIndex + location.city.length)
+        .replace(/\W/g, '')
+        .toUpperCase(),
+    );
+  const street = endsWithCity
+    ? withoutZip.slice(0, cityIndex)
+    : withoutZip.replace(/(^|,)[^,\d]+,? [A-Z]{2}\W*$/, '');
+  return [street.replace(/[\s,]+$/, ''), formatLocality(location)].filter(Boolean).join(', ');
 }
 
 export const convertJobToForm = (job) => ({

@@ -1,3 +1,4 @@
+import { isEarlyStart } from '@embossa/domain/appointments.js';
 import { CANCEL_REASONS } from '@embossa/domain/cancellations.js';
 import { hasPassed } from '@embossa/domain/instants.js';
 import { getOtherRole, isActionAllowed } from '@embossa/domain/lifecycle.js';
@@ -15,6 +16,11 @@ export const canViewerAct = (job, action, now) => isActionAllowed(job, job.viewe
 
 export const canReviewNotary = (job, now) =>
   canViewerAct(job, 'review', now) && !job.notary.isDeleted;
+
+/** An estimate that was sent long before the appointment stops counting once it has passed. */
+export const isNotaryEnRoute = (job, now) =>
+  Boolean(job.estimatedArrivalAt) &&
+  !(isEarlyStart(job, job.estimatedArrivalAt) && hasPassed(job.estimatedArrivalAt, now));
 
 function describeOpen({ offerCount, lowestOfferCents, isOverdueForOffers }) {
   if (offerCount === 0) {
@@ -35,7 +41,7 @@ function describeScheduled(job, now) {
   const name = getPartyName(job);
   if (canViewerAct(job, 'acceptTime', now))
     return { headline: `${name} proposed a new time`, needsAction: true };
-  if (job.estimatedArrivalAt) {
+  if (isNotaryEnRoute(job, now)) {
     const arrivalTime = formatZonedTime(job.estimatedArrivalAt, job.timeZone);
     return {
       headline: isClient ? `${name} is on the way` : "You're on the way",
@@ -49,7 +55,7 @@ function describeScheduled(job, now) {
 
 function describeInProgress(job) {
   if (job.escalatedAt)
-    return { headline: 'With Embossa support', detail: 'It was started but never completed' };
+    return { headline: 'With Embossa support', detail: 'It will be completed or refunded' };
   return {
     headline: 'Signing in progress',
     detail:

@@ -1,6 +1,7 @@
 import { formatCount } from '@embossa/domain/text.js';
 import { formatDateTime } from '@embossa/domain/timeFormat.js';
 import { describeEvents } from './eventText.js';
+import { isNotaryEnRoute } from './jobStatusText.js';
 import { joinDetails } from './labels.js';
 
 const buildUpcomingSteps = (...titles) =>
@@ -46,7 +47,7 @@ export function buildTimeline(job, now) {
   if (job.status === 'in_progress')
     return [...withLatestCurrent, ...buildUpcomingSteps('Completed')];
   if (job.status !== 'scheduled') return past;
-  return latest.type === 'en_route'
+  return latest.type === 'en_route' && isNotaryEnRoute(job, now)
     ? [...withLatestCurrent, ...buildUpcomingSteps('In progress', 'Completed')]
     : [...past, ...listScheduledSteps(job, now)];
 }

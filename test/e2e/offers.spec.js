@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { createClient, createNotary } from '../support/actors.js';
 import { createOfferedJob, createScheduledJob, publishJob } from '../support/jobs.js';
 import { test } from './support/fixtures.js';
-import { setCondition } from './support/flows.js';
+import { dropNextReply, setCondition } from './support/flows.js';
 import {
   fillField,
   getField,
@@ -63,6 +63,16 @@ test.describe('with an open job nearby', () => {
     await expect(page.getByRole('alert')).toContainText(
       "Choose a start inside the client's window.",
     );
+  });
+
+  test('an offer whose reply is lost still ends on Nearby Jobs', async () => {
+    await pressButton(page, 'Make offer');
+    await fillField(page, 'Your price', '80');
+    await dropNextReply(page, '**/offers');
+
+    await pressButton(page, 'Send offer');
+
+    await expect(getText(page, 'You offered $80')).toBeVisible();
   });
 
   test('leaving a half-written offer asks first', async () => {

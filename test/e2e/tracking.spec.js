@@ -57,6 +57,21 @@ test('a new time applies once the other party agrees', async ({ server, openApp 
   await expect(getStatusCard(notaryPage)).toContainText('Thu, Feb 4, 3:30 PM CST');
 });
 
+test('an open Cancel sheet follows a change of time, and shows the new refund', async ({
+  server,
+  openApp,
+}) => {
+  const { client, notary, job } = await createScheduledJob(server, { job: { leadHours: 10 } });
+  const proposal = { appointmentAt: addHours(job.appointmentAt, 100) };
+  await readBody(client.post(`/jobs/${job.id}/new-time`, proposal));
+  const page = await openApp(client, `/jobs/${job.id}`);
+  await selectMenuItem(page, 'Cancel job');
+
+  await readBody(notary.post(`/jobs/${job.id}/new-time/accept`, proposal));
+
+  await expect(page.getByRole('dialog')).toContainText('Your refund$88.00');
+});
+
 test('the client can return a job that was started early to Scheduled', async ({
   server,
   openApp,

@@ -1,3 +1,4 @@
+import { api } from '@embossa/mobile/api/client.js';
 import { readSetting, SETTING_CHANGE_EVENT } from './settings.js';
 
 export const network = {
@@ -10,3 +11,10 @@ export const network = {
     return () => controller.abort();
   },
 };
+
+// The Offline switch must fail requests too, as having no network does.
+api.interceptors.request.use(
+  (request) => (readSetting('isOffline') ? { ...request, signal: AbortSignal.abort() } : request),
+  null,
+  { synchronous: true },
+);

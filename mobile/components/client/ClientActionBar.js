@@ -91,14 +91,19 @@ function BarButtons({ job, now }) {
   );
 }
 
+function describeNextPaymentStep(job) {
+  if (!findPayableOffer(job)) return 'Accept an offer to pay and chat.';
+  return job.payment.status === 'pending'
+    ? "No payment is confirmed yet. We keep checking, and you're never charged twice."
+    : 'Finish paying to book your notary and chat.';
+}
+
 export function ClientActionBar({ job, now }) {
   return (
     <>
       {job.status === 'open' && (
         <Text variant="secondary" align="center">
-          {findPayableOffer(job)
-            ? 'Finish paying to book your notary and chat.'
-            : 'Accept an offer to pay and chat.'}
+          {describeNextPaymentStep(job)}
         </Text>
       )}
       <Row gap="sm" align="stretch">

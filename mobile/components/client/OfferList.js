@@ -38,10 +38,11 @@ function AcceptSheet({ job, offer, onClose }) {
 
 export function PendingOffers({ job, now }) {
   const [orderValue, setOrderValue] = useState(OFFER_ORDERS[0].value);
-  const [selectedOffer, setSelectedOffer] = useState(null);
+  const [selectedId, setSelectedId] = useState(null);
   const orderSheet = useDisclosure();
   const order = OFFER_ORDERS.find(({ value }) => value === orderValue);
   const offers = job.offers.filter(({ status }) => status === 'pending');
+  const selectedOffer = offers.find(({ id }) => id === selectedId);
   if (offers.length === 0)
     return (
       <Notice
@@ -75,7 +76,7 @@ export function PendingOffers({ job, now }) {
           offer={offer}
           highlights={listHighlights(offer, offers)}
           now={now}
-          onAccept={() => setSelectedOffer(offer)}
+          onAccept={() => setSelectedId(offer.id)}
         />
       ))}
       {orderSheet.isOpen && (
@@ -88,7 +89,7 @@ export function PendingOffers({ job, now }) {
         />
       )}
       {selectedOffer && (
-        <AcceptSheet job={job} offer={selectedOffer} onClose={() => setSelectedOffer(null)} />
+        <AcceptSheet job={job} offer={selectedOffer} onClose={() => setSelectedId(null)} />
       )}
     </>
   );
@@ -103,7 +104,7 @@ export function ClosedOffers({ job }) {
         <PersonRow
           key={offer.id}
           person={offer.notary}
-          accessory={<OfferStatusPill offer={offer} />}
+          trailing={<OfferStatusPill offer={offer} />}
         >
           <Text variant="secondary">{formatMoneyShort(offer.priceCents)}</Text>
         </PersonRow>

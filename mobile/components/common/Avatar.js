@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { radii, tones } from '../../styles/theme.js';
+import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 
 const PLACEHOLDER_TONES = ['scheduled', 'success', 'warning', 'primary'];
@@ -11,8 +12,10 @@ function getInitials(name) {
 }
 
 /** The initials stay underneath the photo, so they show while it loads and if it fails. */
-export function Avatar({ person: { displayName, photoUrl }, size = 46 }) {
-  const tone = PLACEHOLDER_TONES[displayName.codePointAt(0) % PLACEHOLDER_TONES.length];
+export function Avatar({ person: { displayName, photoUrl, isDeleted }, size = 46 }) {
+  const tone = isDeleted
+    ? 'neutral'
+    : PLACEHOLDER_TONES[displayName.codePointAt(0) % PLACEHOLDER_TONES.length];
   return (
     <View
       aria-hidden
@@ -21,9 +24,13 @@ export function Avatar({ person: { displayName, photoUrl }, size = 46 }) {
         { width: size, height: size, backgroundColor: tones[tone].background },
       ]}
     >
-      <Text variant={size > 60 ? 'title' : 'heading'} tone={tone} allowFontScaling={false}>
-        {getInitials(displayName)}
-      </Text>
+      {isDeleted ? (
+        <Icon name="person" />
+      ) : (
+        <Text variant={size > 60 ? 'title' : 'heading'} tone={tone} allowFontScaling={false}>
+          {getInitials(displayName)}
+        </Text>
+      )}
       {photoUrl && (
         <Image
           source={photoUrl}

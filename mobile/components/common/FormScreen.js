@@ -13,16 +13,18 @@ export function FormScreen({
   submitLabel = 'Save',
   offlineConsequence,
   returnTab,
+  isSaved,
   children,
 }) {
   const navigation = useNavigation();
-  const { isSubmitSuccessful } = form;
+  // `isSaved` tells of a submission that succeeded although its reply was lost.
+  const isDone = form.isSubmitSuccessful || (form.isSubmitted && isSaved);
 
   useEffect(() => {
-    if (!isSubmitSuccessful) return;
+    if (!isDone) return;
     if (returnTab) navigation.popTo('Tabs', { screen: returnTab });
     else navigation.goBack();
-  }, [isSubmitSuccessful, navigation, returnTab]);
+  }, [isDone, navigation, returnTab]);
 
   const footer = (
     <>
@@ -42,7 +44,7 @@ export function FormScreen({
       offlineConsequence={offlineConsequence}
     >
       <ScrollContent>{children}</ScrollContent>
-      <DiscardGuard hasChanges={form.isDirty && !isSubmitSuccessful} />
+      <DiscardGuard hasChanges={form.isDirty && !isDone} />
     </Screen>
   );
 }

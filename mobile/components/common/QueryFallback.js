@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { EmptyState } from './EmptyState.js';
 import { Header } from './Header.js';
 import { Screen, ScrollContent } from './Screen.js';
@@ -21,7 +22,7 @@ export function QueryFallback({ query, notFoundAction }) {
         icon="eye-off-outline"
         tone="neutral"
         title={query.error.message}
-        text="It may have ended or been removed."
+        text="It may have ended, or been removed or blocked."
         action={notFoundAction}
       />
     );
@@ -47,11 +48,13 @@ export function QueryFallback({ query, notFoundAction }) {
 }
 
 /** A whole screen for QueryFallback. */
-export function FallbackScreen({ title, ...props }) {
+export function FallbackScreen({ title, query, notFoundAction }) {
+  const navigation = useNavigation();
+  const goBack = { label: 'Go back', variant: 'soft', onPress: () => navigation.goBack() };
   return (
     <Screen header={<Header title={title} />}>
       <ScrollContent>
-        <QueryFallback {...props} />
+        <QueryFallback query={query} notFoundAction={notFoundAction ?? goBack} />
       </ScrollContent>
     </Screen>
   );

@@ -17,7 +17,10 @@ export function JobLoader({ title, jobId, isApplicable, Content, ...contentProps
   const openAfterSignIn = useOpenAfterSignIn();
   const signIn = { label: 'Sign in', onPress: () => openAfterSignIn('JobDetail', { jobId }) };
 
-  if (!job) return <FallbackScreen title={title} query={query} notFoundAction={!user && signIn} />;
+  if (!job)
+    return (
+      <FallbackScreen title={title} query={query} notFoundAction={user ? undefined : signIn} />
+    );
   if (isApplicable && !isApplicable(job))
     return <FallbackScreen title={title} query={query.isFetching ? query : UNAVAILABLE_QUERY} />;
   return <Content job={job} now={now} {...contentProps} />;

@@ -43,36 +43,36 @@ export function JobMenu({ job, now, onAction }) {
   const { safetyActions, safetySheets } = useSafetyMenu(getSafetySubject(job));
   const jobId = job.id;
   const isBooked = isParty(job.viewerRole) && BOOKED_STATUSES.includes(job.status);
-  const offerAction = (action, item) =>
+  const buildActionItem = (action, item) =>
     canViewerAct(job, action, now) && { onPress: () => onAction(action), ...item };
 
   const actions = [
-    offerAction('edit', {
+    buildActionItem('edit', {
       icon: 'create-outline',
       title: 'Edit job',
       onPress: () => navigation.navigate('EditJob', { jobId }),
     }),
     ...(isBooked ? calendarActions : []),
-    offerAction('proposeTime', { icon: 'time-outline', title: 'Propose a new time' }),
+    buildActionItem('proposeTime', { icon: 'time-outline', title: 'Propose a new time' }),
     job.endedAt &&
       job.acceptedOfferId && {
         icon: 'receipt-outline',
         title: 'Receipt',
         onPress: () => navigation.navigate('Receipt', { jobId }),
       },
-    offerAction('postAgain', {
+    buildActionItem('postAgain', {
       icon: 'repeat-outline',
       title: 'Post again',
       onPress: () => navigation.navigate('PostJob', { sourceJobId: jobId }),
     }),
-    offerAction('dispute', { icon: 'help-buoy-outline', title: 'Dispute this charge' }),
+    buildActionItem('dispute', { icon: 'help-buoy-outline', title: 'Dispute this charge' }),
     ...safetyActions,
-    offerAction('reportIncomplete', {
+    buildActionItem('reportIncomplete', {
       icon: 'close-circle-outline',
       tone: 'danger',
       title: "Couldn't complete",
     }),
-    offerAction('cancel', {
+    buildActionItem('cancel', {
       icon: 'close-circle-outline',
       tone: 'danger',
       title: job.viewerRole === 'client' ? 'Cancel job' : "Can't make it",

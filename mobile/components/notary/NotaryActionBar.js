@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useJobAction } from '../../hooks/jobs.js';
 import { space } from '../../styles/theme.js';
-import { canViewerAct } from '../../utils/jobStatusText.js';
+import { canViewerAct, isNotaryEnRoute } from '../../utils/jobStatusText.js';
 import { showErrorToast } from '../../utils/toasts.js';
 import { Button } from '../common/Button.js';
 import { Row } from '../common/Layout.js';
@@ -37,7 +37,7 @@ export function NotaryActionBar({ job, now, isCompact, onAction }) {
         <ChatButton job={job} {...buttonProps} />
         {canAnnounceArrival && (
           <Button
-            label={job.estimatedArrivalAt ? 'Update ETA' : 'On my way'}
+            label={isNotaryEnRoute(job, now) ? 'Update ETA' : 'On my way'}
             variant="secondary"
             needsNetwork
             onPress={() => onAction('announceArrival')}

@@ -3,14 +3,12 @@ import { getZoneName } from '@embossa/domain/timeZones.js';
 import { useController } from 'react-hook-form';
 import { useLiveGeocode, useLocateDevice, useRecentAddresses } from '../../hooks/locations.js';
 import { useNow } from '../../hooks/useNow.js';
-import { buildGeocodeRequest } from '../../utils/jobForm.js';
+import { buildGeocodeRequest, replaceLocality } from '../../utils/jobForm.js';
 import { joinDetails, splitAddress } from '../../utils/labels.js';
 import { Chip } from '../common/Chip.js';
 import { Row } from '../common/Layout.js';
 import { ErrorNotice, Notice } from '../common/Notice.js';
 import { TextField } from '../common/TextField.js';
-
-const ENDS_WITH_ZIP = /\d{5}\W*$/;
 
 function GeocodeResult({ query: { data: location, error } }) {
   const now = useNow();
@@ -31,7 +29,7 @@ function GeocodeResult({ query: { data: location, error } }) {
     );
   }
   return (
-    error && (
+    error?.isRefusal && (
       <Notice
         role="status"
         tone="warning"
@@ -54,11 +52,7 @@ export function AddressField({ control, mode }) {
   );
   const locateDevice = useLocateDevice();
 
-  // A street that is already typed is kept, and gains the city and ZIP code.
-  function fillLocality({ location }) {
-    const street = ENDS_WITH_ZIP.test(address) ? '' : address.trim();
-    onChange([street, formatLocality(location)].filter(Boolean).join(', '));
-  }
+  const fillLocality = ({ location }) => onChange(replaceLocality(address, location));
 
   return (
     <>

@@ -38,7 +38,7 @@ export function JobWizard({
   const { question = reviewQuestion, Step } = STEPS[step];
   const stepIndex = WIZARD_STEPS.indexOf(step);
   const isLastStep = step === 'review';
-  useHardwareBack(stepIndex > 0, wizard.goBack);
+  useHardwareBack(wizard.canGoBack, wizard.goBack);
 
   // An error describes the value that was submitted, so it goes once that value changes.
   useEffect(
@@ -53,7 +53,7 @@ export function JobWizard({
   const header = (
     <Header
       title={title}
-      left={stepIndex > 0 && <BackButton onPress={wizard.goBack} />}
+      left={wizard.canGoBack && <BackButton onPress={wizard.goBack} />}
       right={<IconButton icon="close" label="Close" onPress={() => navigation.goBack()} />}
     />
   );
@@ -63,7 +63,7 @@ export function JobWizard({
       <Button
         label={isLastStep ? submitLabel : 'Continue'}
         trailingIcon="arrow-forward"
-        needsNetwork={isLastStep}
+        needsNetwork={isLastStep || step === 'location'}
         isLoading={wizard.isBusy}
         onPress={wizard.goForward}
       />

@@ -1,4 +1,4 @@
-import { DAY_PARTS, resolveWindow } from '@embossa/domain/jobWindow.js';
+import { DAY_PARTS, getImpliedEndDate, resolveWindow } from '@embossa/domain/jobWindow.js';
 import { formatTimeRange, formatWindow } from '@embossa/domain/timeFormat.js';
 import {
   addCalendarDays,
@@ -72,9 +72,12 @@ export function TimeStep({ form, editedJob }) {
   const { timeZone } = location;
   const { window, error } = resolveFormWindow({ timing, location }, now, editedJob);
   const isAsap = timing.preset === 'asap';
-  const exact = window ? convertWindowToTiming(window, timeZone) : { ...timing, preset: null };
+  const { startTime, endTime } = DAY_PARTS[timing.preset] ?? timing;
+  const exact = window
+    ? convertWindowToTiming(window, timeZone)
+    : { ...timing, preset: null, startTime, endTime };
   const hasExactTimes = !timing.preset && Boolean(exact.date && exact.startTime && exact.endTime);
-  const changeExact = (changes) => onChange({ ...exact, endDate: timing.endDate, ...changes });
+  const changeExact = (changes) => onChange({ ...exact, ...changes });
 
   return (
     <>
@@ -90,7 +93,12 @@ export function TimeStep({ form, editedJob }) {
         timeZone={timeZone}
         now={now}
         onChange={(date) =>
-          onChange({ ...timing, date, endDate: null, preset: isAsap ? null : timing.preset })
+          onChange({
+            ...timing,
+            date,
+            endDate: timing.endDate > date ? timing.endDate : null,
+            preset: isAsap ? null : timing.preset,
+          })
         }
       />
       <DayPartPicker timing={timing} timeZone={timeZone} now={now} onChange={onChange} />
@@ -100,22 +108,22 @@ export function TimeStep({ form, editedJob }) {
           mode="time"
           label="From"
           value={exact.startTime}
-          onChange={(startTime) => changeExact({ startTime })}
+          onChange={(time) => changeExact({ startTime: time })}
         />
         <DateTimeField
           fill
           mode="time"
           label="Until"
           value={exact.endTime}
-          onChange={(endTime) => changeExact({ endTime })}
+          onChange={(time) => changeExact({ endTime: time })}
         />
       </Row>
       {hasExactTimes && !fieldState.error && <FieldError message={error} />}
-      {(hasExactTimes || Boolean(exact.endDate)) && (
+      {hasExactTimes && (
         <DateTimeField
           mode="date"
           label="Ends on"
-          value={exact.endDate ?? exact.date}
+          value={exact.endDate ?? getImpliedEndDate(exact)}
           minimumDate={exact.date}
           onChange={(endDate) => changeExact({ endDate })}
         />

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useAllActiveJobs } from '../../hooks/jobs.js';
 import { useBlockUser } from '../../hooks/safety.js';
 import { useNow } from '../../hooks/useNow.js';
-import { getOtherParty } from '../../utils/jobStatusText.js';
+import { canViewerAct, getOtherParty } from '../../utils/jobStatusText.js';
 import { showToast } from '../../utils/toasts.js';
 import { Checkbox } from '../common/Checkbox.js';
 import { ConfirmSheet } from '../common/ConfirmSheet.js';
@@ -19,8 +19,20 @@ function sumRefunds(jobs, now) {
   return { refundedCents: sumField('refundedCents'), keptCents: sumField('keptCents') };
 }
 
-export function BlockSheet({ person, onClose }) {
+function EndingSummary({ jobs }) {
   const now = useNow();
+  const cancelledJobs = jobs.filter((job) => canViewerAct(job, 'cancelOnBlock', now));
+  return (
+    <>
+      <RefundSummary refund={sumRefunds(cancelledJobs, now)} />
+      {cancelledJobs.length < jobs.length && (
+        <Notice text="A signing in progress goes to Embossa support, who charge or refund it. Its chat closes now." />
+      )}
+    </>
+  );
+}
+
+export function BlockSheet({ person, onClose }) {
   const blockUser = useBlockUser();
   const [cancelBookedJobs, setCancelBookedJobs] = useState(false);
   const sharedJobs = useAllActiveJobs().filter((job) => getOtherParty(job)?.id === person.id);
@@ -55,7 +67,7 @@ export function BlockSheet({ person, onClose }) {
             onChange={setCancelBookedJobs}
           />
           {cancelBookedJobs ? (
-            <RefundSummary refund={sumRefunds(sharedJobs, now)} />
+            <EndingSummary jobs={sharedJobs} />
           ) : (
             <Notice text="An active job goes ahead, and its chat stays open until it ends." />
           )}

@@ -1,10 +1,11 @@
+import { buildTermsKey } from '@embossa/domain/jobEdits.js';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { IconText } from '../../components/common/IconText.js';
-import { Row } from '../../components/common/Layout.js';
 import { FallbackScreen } from '../../components/common/QueryFallback.js';
-import { TextButton } from '../../components/common/TextButton.js';
 import { JobWizard } from '../../components/posting/JobWizard.js';
+import { RestoredDraftNotice } from '../../components/posting/RestoredDraftNotice.js';
+import { DeletionPendingScreen } from '../../components/profile/DeletionPendingScreen.js';
+import { useAuth } from '../../context/AuthContext.js';
 import { useShowSuccess } from '../../context/SuccessContext.js';
 import { useJob, usePublishJob } from '../../hooks/jobs.js';
 import { useRegisterPush } from '../../hooks/push.js';
@@ -30,11 +31,17 @@ function DraftWizard({ draft, sourceJob, onStartOver }) {
     initialValues: initial.values,
     initialStep: initial.step,
     async onSubmit(input, { location, ...enteredValues }) {
-      const attempt = await draft.recordAttempt(enteredValues);
+      const attempt = await draft.recordAttempt(
+        enteredValues,
+        buildTermsKey({ ...location, ...input }),
+      );
       const job = await publishJob.mutateAsync({ input, ...attempt });
       await draft.discard();
-      navigation.popTo('Tabs', { screen: 'MyJobs' });
-      navigation.navigate('JobDetail', { jobId: job.id });
+      // The user may have closed the form while the request was running.
+      if (navigation.isFocused()) {
+        navigation.popTo('Tabs', { screen: 'MyJobs' });
+        navigation.navigate('JobDetail', { jobId: job.id });
+      }
       showSuccess({ title: 'Your job is live', text: "We're telling notaries nearby." });
       registerPush();
     },
@@ -44,9 +51,9 @@ function DraftWizard({ draft, sourceJob, onStartOver }) {
   useEffect(() => {
     const saveDraft = () =>
       form.getValues('documentType') && draft.saveChanges({ step, values: form.getValues() });
-    saveDraft();
+    if (step !== initial.step || draft.restored) saveDraft();
     return form.subscribe({ formState: { values: true }, callback: saveDraft });
-  }, [draft, form, step]);
+  }, [draft, form, initial.step, step]);
 
   return (
     <JobWizard
@@ -54,15 +61,10 @@ function DraftWizard({ draft, sourceJob, onStartOver }) {
       title={TITLE}
       reviewQuestion="Ready to publish?"
       submitLabel="Publish"
-      offlineConsequence="Your draft is saved. Publish when you're back."
+      offlineConsequence="Your draft is saved. Finding an address and publishing need a connection."
     >
-      {draft.restored?.step === step && (
-        <Row justify="space-between">
-          <IconText icon="bookmark-outline" fill>
-            This is your saved draft.
-          </IconText>
-          <TextButton variant="label" label="Start over" onPress={onStartOver} />
-        </Row>
+      {draft.restored?.step === step && !publishJob.isPending && !publishJob.isSuccess && (
+        <RestoredDraftNotice lastTermsKey={draft.restored.lastTermsKey} onStartOver={onStartOver} />
       )}
     </JobWizard>
   );
@@ -73,6 +75,8 @@ export function PostJobScreen({ route }) {
   const sourceJobId = route.params?.sourceJobId;
   const { job: sourceJob, query } = useJob(sourceJobId);
   const { draft, startOver } = useJobDraft(sourceJobId);
+  const { user } = useAuth();
+  if (user.deletionRequestedAt) return <DeletionPendingScreen screenTitle={TITLE} />;
   if (!draft || (sourceJobId && !sourceJob)) return <FallbackScreen title={TITLE} query={query} />;
   return (
     <DraftWizard

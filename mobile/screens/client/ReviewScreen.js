@@ -26,7 +26,7 @@ function ReviewForm({ job, now }) {
   });
 
   return (
-    <FormScreen title="Review" form={form} submitLabel="Send review">
+    <FormScreen title="Review" form={form} submitLabel="Send review" isSaved={job.isReviewed}>
       <Card>
         <Column gap="sm" align="center">
           <Avatar person={job.notary} size={84} />

@@ -51,7 +51,7 @@ export function AlertsScreen({ navigation }) {
 
   function selectChannel(alertChannel) {
     if (alertChannel === 'email' && !user.email)
-      navigation.navigate('ChangeContact', { channel: 'email' });
+      navigation.navigate('ChangeContact', { channel: 'email', isForAlerts: true });
     else updateAccount.mutate({ alertChannel });
   }
 

@@ -6,7 +6,7 @@ import { Intro } from '../../components/common/Intro.js';
 import { ErrorNotice } from '../../components/common/Notice.js';
 import { TextButton } from '../../components/common/TextButton.js';
 import { useAuth } from '../../context/AuthContext.js';
-import { useChangeContact, useRemoveEmail } from '../../hooks/account.js';
+import { useChangeContact, useRemoveEmail, useUpdateAccount } from '../../hooks/account.js';
 import { showToast } from '../../utils/toasts.js';
 
 function describeChannel(channel, { phone, email }) {
@@ -30,9 +30,10 @@ function describeChannel(channel, { phone, email }) {
 }
 
 export function ChangeContactScreen({ navigation, route }) {
-  const { channel } = route.params;
+  const { channel, isForAlerts } = route.params;
   const { user } = useAuth();
   const changeContact = useChangeContact();
+  const updateAccount = useUpdateAccount();
   const removeEmail = useRemoveEmail();
   const [recipient, setRecipient] = useState(null);
   const form = useRecipientForm(channel, setRecipient);
@@ -45,6 +46,7 @@ export function ChangeContactScreen({ navigation, route }) {
 
   async function submitCode(contact) {
     await changeContact.mutateAsync(contact);
+    if (isForAlerts) await updateAccount.mutateAsync({ alertChannel: 'email' });
     finishChange('saved');
   }
 

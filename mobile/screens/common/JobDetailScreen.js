@@ -72,9 +72,9 @@ function ListingSections({ job, now }) {
 }
 
 function JobDetail({ job, now }) {
-  const { openAction, actionSheet } = useJobActionSheets();
+  const { openAction, actionSheet } = useJobActionSheets([job], now);
   useJobReadReceipt(job.id);
-  const sharedProps = { job, now, onAction: (action) => openAction(action, job) };
+  const sharedProps = { job, now, onAction: (action) => openAction(action, job.id) };
   const Sections = isParty(job.viewerRole) ? PartySections : ListingSections;
   const ActionBar = ACTION_BARS[job.viewerRole];
   const hasActions = isParty(job.viewerRole) || job.status === 'open';

@@ -24,7 +24,7 @@ export function OwnProfileScreen({ navigation }) {
   const signOut = useSignOut();
   const signOutSheet = useDisclosure();
   const isNotary = user.role === 'notary';
-  const linkTo = (name, params) => () => navigation.navigate(name, params);
+  const createLinkHandler = (name, params) => () => navigation.navigate(name, params);
 
   return (
     <Screen header={<TabHeader title="Profile" />}>
@@ -36,7 +36,7 @@ export function OwnProfileScreen({ navigation }) {
             icon="trash-outline"
             title="You've asked us to delete your data."
             text="See what happens next, or undo it."
-            onPress={linkTo('DeletionRequest')}
+            onPress={createLinkHandler('DeletionRequest')}
           />
         )}
         {isNotary && (
@@ -48,13 +48,13 @@ export function OwnProfileScreen({ navigation }) {
                 tile="ribbon-outline"
                 title="Commission"
                 detail={describeCommission(user)}
-                onPress={linkTo('Commission')}
+                onPress={createLinkHandler('Commission')}
               />
               <ListRow
                 tile="folder-open-outline"
                 title="Credential documents"
                 detail="Certificate, E&O insurance, bond"
-                onPress={linkTo('Credentials')}
+                onPress={createLinkHandler('Credentials')}
               />
               <ListRow
                 tile="navigate-outline"
@@ -63,13 +63,16 @@ export function OwnProfileScreen({ navigation }) {
                   `${user.serviceRadiusMiles} mi around ${user.baseZip}`,
                   user.officeAddress && 'office set',
                 )}
-                onPress={linkTo('ServiceArea')}
+                onPress={createLinkHandler('ServiceArea')}
               />
               <ListRow
                 tile="star-outline"
                 title="Reviews"
                 detail="What clients say about you"
-                onPress={linkTo('NotaryProfile', { notaryId: user.id, showsReviewsOnly: true })}
+                onPress={createLinkHandler('NotaryProfile', {
+                  notaryId: user.id,
+                  showsReviewsOnly: true,
+                })}
               />
             </RowGroup>
           </>
@@ -79,30 +82,38 @@ export function OwnProfileScreen({ navigation }) {
             tile="person-outline"
             title={isNotary ? 'Name, bio and languages' : 'Name'}
             detail={user.displayName}
-            onPress={linkTo('EditProfile')}
+            onPress={createLinkHandler('EditProfile')}
           />
           <ListRow
             tile="call-outline"
             title="Phone"
             detail={formatPhone(user.phone)}
-            onPress={linkTo('ChangeContact', { channel: 'phone' })}
+            onPress={createLinkHandler('ChangeContact', { channel: 'phone' })}
           />
           <ListRow
             tile="mail-outline"
             title="Email"
             detail={user.email ?? 'Add a second way to sign in'}
-            onPress={linkTo('ChangeContact', { channel: 'email' })}
+            onPress={createLinkHandler('ChangeContact', { channel: 'email' })}
           />
         </RowGroup>
         <RowGroup>
-          <ListRow icon="notifications-outline" title="Alerts" onPress={linkTo('Alerts')} />
-          <ListRow icon="ban-outline" title="Blocked people" onPress={linkTo('BlockedPeople')} />
+          <ListRow
+            icon="notifications-outline"
+            title="Alerts"
+            onPress={createLinkHandler('Alerts')}
+          />
+          <ListRow
+            icon="ban-outline"
+            title="Blocked people"
+            onPress={createLinkHandler('BlockedPeople')}
+          />
           {Object.entries(LEGAL_DOCUMENTS).map(([slug, { title }]) => (
             <ListRow
               key={slug}
               icon={LEGAL_ICONS[slug]}
               title={title}
-              onPress={linkTo('Legal', { slug })}
+              onPress={createLinkHandler('Legal', { slug })}
             />
           ))}
         </RowGroup>
@@ -111,13 +122,13 @@ export function OwnProfileScreen({ navigation }) {
           <ListRow
             icon="hourglass-outline"
             title="Request data deletion"
-            onPress={linkTo('DeletionRequest')}
+            onPress={createLinkHandler('DeletionRequest')}
           />
           <ListRow
             icon="trash-outline"
             tone="danger"
             title="Delete account"
-            onPress={linkTo('DeleteAccount')}
+            onPress={createLinkHandler('DeleteAccount')}
           />
         </RowGroup>
       </ScrollContent>

@@ -31,7 +31,7 @@ const DISPUTE_NOTICES = {
 };
 
 function Receipt({ job, now }) {
-  const { openAction, actionSheet } = useJobActionSheets();
+  const { openAction, actionSheet } = useJobActionSheets([job], now);
   const isClient = job.viewerRole === 'client';
   const { timeZone } = job;
   return (
@@ -79,7 +79,7 @@ function Receipt({ job, now }) {
               variant="secondary"
               isCompact
               needsNetwork
-              onPress={() => openAction('dispute', job)}
+              onPress={() => openAction('dispute', job.id)}
             />
           </Notice>
         )}

@@ -1,17 +1,17 @@
 import { COMMISSION_EXPIRED_MESSAGE, isCommissionExpired } from '@embossa/domain/commission.js';
 import { addMinutes, getLatest, isBefore, roundUpToMinutes } from '@embossa/domain/instants.js';
+import { buildTermsKey } from '@embossa/domain/jobEdits.js';
 import { offerFormSchema } from '@embossa/domain/schemas/offers.js';
 import { formatDate } from '@embossa/domain/timeFormat.js';
 import { ListingSummary, RequirementPills } from '../../components/browse/ListingCard.js';
 import { Card } from '../../components/common/Card.js';
-import { EmptyState } from '../../components/common/EmptyState.js';
 import { FormScreen } from '../../components/common/FormScreen.js';
-import { Header } from '../../components/common/Header.js';
 import { Row } from '../../components/common/Layout.js';
-import { Screen, ScrollContent } from '../../components/common/Screen.js';
+import { MessageScreen } from '../../components/common/MessageScreen.js';
 import { Text } from '../../components/common/Text.js';
 import { JobLoader } from '../../components/job/JobLoader.js';
 import { OfferFields } from '../../components/notary/OfferFields.js';
+import { DeletionPendingScreen } from '../../components/profile/DeletionPendingScreen.js';
 import { useAuth } from '../../context/AuthContext.js';
 import { useMakeOffer } from '../../hooks/offers.js';
 import { useRegisterPush } from '../../hooks/push.js';
@@ -44,7 +44,7 @@ function OfferForm({ job, now }) {
       confirmsAuthority: false,
     },
     async onSubmit(offer) {
-      await makeOffer.mutateAsync(offer);
+      await makeOffer.mutateAsync({ ...offer, termsKey: buildTermsKey(job) });
       showToast({
         title: 'Offer sent',
         text: `We'll tell you when ${job.client.displayName} answers.`,
@@ -60,6 +60,7 @@ function OfferForm({ job, now }) {
       form={form}
       submitLabel="Send offer"
       returnTab="NearbyJobs"
+      isSaved={job.ownOffer?.status === 'pending'}
       offlineConsequence="Offers need a connection."
     >
       <Card>
@@ -77,20 +78,18 @@ function OfferForm({ job, now }) {
 export function MakeOfferScreen({ navigation, route }) {
   const { user } = useAuth();
   const now = useNow();
-  if (!isCommissionExpired(user, now))
-    return <JobLoader title={TITLE} jobId={route.params.jobId} Content={OfferForm} />;
-
-  return (
-    <Screen header={<Header title={TITLE} />}>
-      <ScrollContent>
-        <EmptyState
-          icon="ribbon-outline"
-          tone="danger"
-          title={COMMISSION_EXPIRED_MESSAGE}
-          text={`The one on your profile ended on ${formatDate(user.commissionExpiry)}.`}
-          action={{ label: 'Update commission', onPress: () => navigation.navigate('Commission') }}
-        />
-      </ScrollContent>
-    </Screen>
-  );
+  if (user.deletionRequestedAt) return <DeletionPendingScreen screenTitle={TITLE} />;
+  if (isCommissionExpired(user, now)) {
+    return (
+      <MessageScreen
+        screenTitle={TITLE}
+        icon="ribbon-outline"
+        tone="danger"
+        title={COMMISSION_EXPIRED_MESSAGE}
+        text={`The one on your profile ended on ${formatDate(user.commissionExpiry)}.`}
+        action={{ label: 'Update commission', onPress: () => navigation.navigate('Commission') }}
+      />
+    );
+  }
+  return <JobLoader title={TITLE} jobId={route.params.jobId} Content={OfferForm} />;
 }

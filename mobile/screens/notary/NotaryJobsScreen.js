@@ -52,7 +52,7 @@ export function NotaryJobsScreen({ navigation }) {
   const [scope, setScope] = useState('active');
   const list = useOwnJobs(scope);
   const { activeJobCount, pendingOfferCount } = useCounts();
-  const { openAction, actionSheet } = useJobActionSheets();
+  const { openAction, actionSheet } = useJobActionSheets(list.items, now);
   const { JobCard, getSectionTitle, emptyState } = SCOPES[scope];
   const options = convertToOptions({
     active: appendCount('Agenda', activeJobCount),
@@ -70,7 +70,7 @@ export function NotaryJobsScreen({ navigation }) {
         list={list}
         getSectionTitle={(job) => getSectionTitle(job, { now, timeZone })}
         renderItem={(job) => (
-          <JobCard job={job} now={now} onAction={(action) => openAction(action, job)} />
+          <JobCard job={job} now={now} onAction={(action) => openAction(action, job.id)} />
         )}
         emptyState={
           <EmptyState

@@ -1,5 +1,4 @@
-import { BOOKED_STATUSES } from '@embossa/domain/catalog.js';
-import { CONTACT_CLOSED_MESSAGE, isContactClosed } from '@embossa/domain/chat.js';
+import { CONTACT_CLOSED_MESSAGE, isChatRequired, isContactClosed } from '@embossa/domain/chat.js';
 import { Op } from 'sequelize';
 import { ConflictError, NotFoundError } from '../../errors.js';
 import { buildPartyFilter } from '../jobs/actions.js';
@@ -10,7 +9,7 @@ export async function findOwnChat({ models }, user, jobId) {
   const chat = await models.Chat.findByPk(jobId, {
     include: {
       association: 'job',
-      attributes: ['id', 'clientId', 'notaryId', 'status', 'endedAt'],
+      attributes: ['id', 'clientId', 'notaryId', 'status', 'endedAt', 'escalatedAt'],
       where: buildPartyFilter(user),
     },
   });
@@ -19,8 +18,7 @@ export async function findOwnChat({ models }, user, jobId) {
 }
 
 export async function assertCanContact(tx, job) {
-  // Neither a block nor a deletion can close a booked job's chat, so both queries are skipped.
-  if (BOOKED_STATUSES.includes(job.status)) return;
+  if (isChatRequired(job)) return;
   const isBlocked = await isBlockedPair(tx, job.clientId, job.notaryId);
   const deletedCount = await tx.models.User.count({
     where: { id: [job.clientId, job.notaryId], deletedAt: { [Op.ne]: null } },

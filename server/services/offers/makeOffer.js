@@ -1,5 +1,6 @@
 import { findOfferStartError } from '@embossa/domain/appointments.js';
 import { COMMISSION_EXPIRED_MESSAGE, isCommissionExpired } from '@embossa/domain/commission.js';
+import { buildTermsKey } from '@embossa/domain/jobEdits.js';
 import { STATE_NAMES } from '@embossa/domain/states.js';
 import { ConflictError, FieldError, ForbiddenError, NotFoundError } from '../../errors.js';
 import { InactiveAccountError, lockOwnAccount } from '../accounts/users.js';
@@ -28,12 +29,14 @@ async function assertNotaryMayOffer(tx, job, notary) {
   }
 }
 
-async function assertValidTerms(
-  tx,
-  job,
-  profile,
-  { proposedStart, travelCents, confirmsAuthority },
-) {
+async function assertValidTerms(tx, job, profile, input) {
+  const { termsKey, proposedStart, travelCents, confirmsAuthority } = input;
+  if (termsKey && termsKey !== buildTermsKey(job)) {
+    throw new ConflictError(
+      'job_changed',
+      'The client has just changed this job. Check it and send again.',
+    );
+  }
   const startError = findOfferStartError(proposedStart, job, profile, tx.clock.now());
   if (startError) throw new FieldError('proposedStart', startError);
   if (travelCents && job.mode !== 'mobile')

@@ -2,16 +2,21 @@ import { getPartyCancelReason } from '@embossa/domain/cancellations.js';
 import { BOOKED_STATUSES } from '@embossa/domain/catalog.js';
 import { runTransaction } from '../../database/transactions.js';
 import { FieldError, NotFoundError } from '../../errors.js';
-import { lockJobs } from '../jobs/actions.js';
+import { applyAction, canTakeAction, lockJobs } from '../jobs/actions.js';
 import { applyCancellation } from '../jobs/cancel.js';
 import { declineOffersOnOpenJob } from '../offers/decline.js';
 import { notifyOperator } from '../queue.js';
 
-async function cancelJobOnBlock(tx, job, user) {
-  if (job.status === 'in_progress')
-    await notifyOperator(tx, 'A signing in progress was ended by a block', `job ${job.id}`);
-  const cancelReason = getPartyCancelReason(job, user.role, tx.clock.now());
-  await applyCancellation(tx, job, user, 'cancelOnBlock', { cancelReason });
+async function endJobOnBlock(tx, job, user) {
+  if (canTakeAction(tx, job, user, 'cancelOnBlock')) {
+    const cancelReason = getPartyCancelReason(job, user.role, tx.clock.now());
+    await applyCancellation(tx, job, user, 'cancelOnBlock', { cancelReason });
+  } else if (canTakeAction(tx, job, user, 'escalateOnBlock')) {
+    await applyAction(tx, job, user, 'escalateOnBlock', {
+      changes: { escalatedAt: tx.clock.now() },
+    });
+    await notifyOperator(tx, 'A client blocked the notary during a signing', `job ${job.id}`);
+  }
 }
 
 export const blockUser = (context, user, { userId: blockedId, cancelBookedJobs }) =>
@@ -29,7 +34,7 @@ export const blockUser = (context, user, { userId: blockedId, cancelBookedJobs }
       user.role === 'client' ? [user.id, blockedId] : [blockedId, user.id];
     for (const job of await lockJobs(tx, { clientId, status: ['open', ...BOOKED_STATUSES] })) {
       if (job.status === 'open') await declineOffersOnOpenJob(tx, job, 'unavailable', { notaryId });
-      else if (cancelBookedJobs && job.notaryId === notaryId) await cancelJobOnBlock(tx, job, user);
+      else if (cancelBookedJobs && job.notaryId === notaryId) await endJobOnBlock(tx, job, user);
     }
   });
 

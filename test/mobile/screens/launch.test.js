@@ -77,7 +77,7 @@ test("a link can't steer a request to another API path", async () => {
 
   phone.launchApp();
 
-  await screen.findByText('It may have ended or been removed.');
+  await screen.findByText('It may have ended, or been removed or blocked.');
   expect(phone.fakeApi.requests.map(({ route }) => route)).not.toContain('GET /api/me/addresses');
 });
 

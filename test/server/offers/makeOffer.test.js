@@ -1,3 +1,4 @@
+import { buildTermsKey } from '@embossa/domain/jobEdits.js';
 import { listNotifications } from '../../support/accounts.js';
 import { createClient, createNotary, readBody } from '../../support/actors.js';
 import {
@@ -150,4 +151,13 @@ describe('an offer on an in-person job', () => {
 
     expect((await readJob(client, job)).office.address).toBe('2 Elm St, Austin, TX 78701');
   });
+});
+
+test('an offer made on terms that were edited meanwhile is refused', async () => {
+  const job = await publishJob(client);
+  await readBody(client.patch(`/jobs/${job.id}`, { signerCount: 6 }));
+
+  const { body } = await requestOffer(job, { termsKey: buildTermsKey(job) });
+
+  expect(body.error.code).toBe('job_changed');
 });

@@ -145,12 +145,24 @@ describe('a block with cancelBookedJobs', () => {
     expect((await readJob(client, job)).status).toBe('scheduled');
   });
 
-  test('tells the operator when it ends a signing in progress', async () => {
+  test("hands a client's signing in progress to the operator, with its hold intact", async () => {
     const { client, notary, job } = await createStartedJob(server);
 
     await blockUser(client, notary, { cancelBookedJobs: true });
     await server.runTasks();
 
+    expect((await readJob(client, job)).payment).toMatchObject({
+      status: 'held',
+      refundedCents: 0,
+    });
     expect(server.inbox.listMessages(server.config.operator.email)[0].text).toContain(job.id);
+  });
+
+  test('closes the chat of a signing that is handed to the operator', async () => {
+    const { client, notary, job } = await createStartedJob(server);
+
+    await blockUser(client, notary, { cancelBookedJobs: true });
+
+    expect((await readJob(notary, job)).isContactClosed).toBe(true);
   });
 });

@@ -1,6 +1,7 @@
+import { isEarlyStart } from '@embossa/domain/appointments.js';
 import { addMinutes } from '@embossa/domain/instants.js';
 import { arrivalSchema } from '@embossa/domain/schemas/jobs.js';
-import { formatZonedTime } from '@embossa/domain/timeFormat.js';
+import { formatDateTime, formatZonedTime } from '@embossa/domain/timeFormat.js';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useJobActionForm } from '../../../hooks/useJobActionForm.js';
@@ -23,6 +24,7 @@ export function ArrivalSheet({ job, onClose }) {
     onDone: onClose,
   });
   const { field: eta } = useController({ control: form.control, name: 'etaMinutes' });
+  const arrivalTime = addMinutes(now, eta.value);
   return (
     <FormSheet
       form={form}
@@ -44,9 +46,16 @@ export function ArrivalSheet({ job, onClose }) {
       <Notice
         tone="primary"
         icon="car-outline"
-        title={`Arriving at about ${formatZonedTime(addMinutes(now, eta.value), job.timeZone)}`}
+        title={`Arriving at about ${formatZonedTime(arrivalTime, job.timeZone)}`}
         text="Only this estimate is shared, never your location."
       />
+      {isEarlyStart(job, arrivalTime) && (
+        <Notice
+          tone="warning"
+          icon="calendar-outline"
+          text={`The appointment isn't until ${formatDateTime(job.appointmentAt, job.timeZone)}.`}
+        />
+      )}
     </FormSheet>
   );
 }

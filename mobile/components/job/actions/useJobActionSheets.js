@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { canViewerAct } from '../../../utils/jobStatusText.js';
 import { ArrivalSheet } from './ArrivalSheet.js';
 import { CancelSheet } from './CancelSheet.js';
 import { CompleteSheet } from './CompleteSheet.js';
@@ -21,12 +22,23 @@ const SHEETS = {
   withdrawOffer: WithdrawOfferSheet,
 };
 
-/** `openAction(action, job)` shows the sheet of a lifecycle action in `actionSheet`. */
-export function useJobActionSheets() {
+const isApplicable = (job, action, now) =>
+  Boolean(job) &&
+  canViewerAct(job, action, now) &&
+  (action !== 'withdrawOffer' || job.ownOffer.status === 'pending');
+
+/**
+ * `openAction(action, jobId)` shows the sheet of a lifecycle action in `actionSheet`. The sheet
+ * follows its job among `jobs`, and closes once the action no longer applies.
+ */
+export function useJobActionSheets(jobs, now) {
   const [request, setRequest] = useState(null);
+  const job = jobs.find(({ id }) => id === request?.jobId);
+  if (request && !isApplicable(job, request.action, now)) setRequest(null);
+
   const ActiveSheet = SHEETS[request?.action];
   return {
-    openAction: (action, job) => setRequest({ action, job }),
-    actionSheet: request && <ActiveSheet job={request.job} onClose={() => setRequest(null)} />,
+    openAction: (action, jobId) => setRequest({ action, jobId }),
+    actionSheet: request && <ActiveSheet job={job} onClose={() => setRequest(null)} />,
   };
 }
