@@ -13,11 +13,9 @@ test.each([
   { position: 'that is visible stays where it is', fieldTop: 100, expectedCalls: [] },
 ])('when the keyboard opens, a focused field $position', ({ fieldTop, expectedCalls }) => {
   jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);
-  jest
-    .spyOn(TextInput.State, 'currentlyFocusedInput')
-    .mockReturnValue({
-      measureLayout: (ancestor, onSuccess) => onSuccess(0, fieldTop, 300, FIELD_HEIGHT),
-    });
+  jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue({
+    measureLayout: (ancestor, onSuccess) => onSuccess(0, fieldTop, 300, FIELD_HEIGHT),
+  });
   const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear();
   render(<FormScrollView testID="form" />);
 

@@ -116,13 +116,11 @@ test('without a ZIP code, an address resolves only in a city that has just one',
 });
 
 test('the canonical address of any accepted text geocodes to itself', () => {
-  const shuffledAddresses = fc
-    .tuple(streets, zipRows)
-    .chain(([street, { city, state, zip }]) =>
-      fc.shuffledSubarray([street, city, state, STATE_NAMES[state], zip, 'Apt 4', 'USA', '12345'], {
-        minLength: 3,
-      }),
-    );
+  const shuffledAddresses = fc.tuple(streets, zipRows).chain(([street, { city, state, zip }]) =>
+    fc.shuffledSubarray([street, city, state, STATE_NAMES[state], zip, 'Apt 4', 'USA', '12345'], {
+      minLength: 3,
+    }),
+  );
   assertProperty(
     fc.property(shuffledAddresses, fc.constantFrom(' ', ', '), (parts, separator) => {
       const location = geocodeOrNull(parts.join(separator));
