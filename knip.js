@@ -4,7 +4,7 @@ export default {
   ignoreDependencies: ['expo-updates'],
   workspaces: {
     dev: {
-      entry: ['index.js', 'scripts/*.js', 'bench/processes/*.js'],
+      entry: ['scripts/*.js', 'bench/processes/*.js'],
       ignoreDependencies: ['@expo-google-fonts/figtree'],
     },
     server: {
