@@ -13,6 +13,9 @@ const US_REGIONS = ['US', 'PR', 'VI', 'GU', 'AS', 'MP'];
 const NATIONAL_CANDIDATE =
   /(?<!\d)(?:1?(?:\d{3}[\s()./_*•·-]{0,4}){2}\d\d[ .-]?\d\d|(?:\d[ .-]){9,10}\d)(?!\d)/g;
 
+// Seven digits are too common to refuse unless a word says that they are for calling.
+const LOCAL_NUMBER = /\b(?:call|text|phone|cell|dial)\b\D{0,20}[2-9]\d\d[ .-]?\d{4}(?![ .-]?\d)/i;
+
 const REFERENCE_NOUN =
   'loan|account|file|(?<!\\bin )case|order|escrow|parcel|policy|claim|invoice|title|document|instrument|commission|license|bond|tracking|confirmation|reference|apn|nmls|id';
 const REFERENCE_NAME = `\\b(?:${REFERENCE_NOUN}|(?:acct|doc|ref)\\.?)`;
@@ -52,5 +55,9 @@ const containsForeignNumber = (text) =>
 
 export function containsPhoneNumber(text) {
   const normalized = normalizeForParsing(text);
-  return containsNationalNumber(normalized) || containsForeignNumber(normalized);
+  return (
+    LOCAL_NUMBER.test(normalized) ||
+    containsNationalNumber(normalized) ||
+    containsForeignNumber(normalized)
+  );
 }

@@ -56,10 +56,11 @@ export async function refreshDemo(context) {
   if (lastSeedTime && !hasPassed(addDays(lastSeedTime, REFRESH_INTERVAL_DAYS), now)) return;
 
   const users = await ensureAccounts(context);
+  const hasEarlierJobs = (await context.models.Job.count()) > 0;
   const playOrSkip = (scenario) =>
     playScenario(context, users, scenario).catch((error) => {
-      // On a refresh, changes made by hand can rightly make the server refuse a scenario.
-      if (!lastSeedTime || !(error instanceof ApiError)) throw error;
+      // Changes made by hand, or an interrupted seeding, can make the server refuse a scenario.
+      if (!hasEarlierJobs || !(error instanceof ApiError)) throw error;
     });
   if (!lastSeedTime)
     await pMap(listPastScenarios(now), playOrSkip, { concurrency: SCENARIO_CONCURRENCY });

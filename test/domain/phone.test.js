@@ -74,6 +74,7 @@ test('formatPhone writes the national form', () => {
 describe('containsPhoneNumber', () => {
   test.each([
     'Call me on (512) 555-0142',
+    'Text me at 555-0142',
     'Just in case: 5125550142',
     'Bring your ID. 5125550142',
     'Bring photo ID\n5125550142',

@@ -40,3 +40,14 @@ describe('the demo data', () => {
     expect(await countComingJobs('scheduled')).toBe(2);
   });
 });
+
+test.each(['2027-03-14T06:05:00Z', '2027-11-07T04:55:00Z'])(
+  'the demo seeds around midnight and a clock change, at %s',
+  async (instant) => {
+    server.clock.setTime(instant);
+
+    await refreshDemo(server.context);
+
+    expect(await countComingJobs('scheduled')).toBe(2);
+  },
+);
