@@ -230,6 +230,3 @@ export function findActionRefusal(job, role, action, now) {
 
 export const isActionAllowed = (job, role, action, now) =>
   findActionRefusal(job, role, action, now) === null;
-
-export const listAllowedActions = (job, role, now) =>
-  Object.keys(JOB_ACTIONS).filter((action) => isActionAllowed(job, role, action, now));

@@ -5,12 +5,14 @@ import {
   getViewerRole,
   isActionAllowed,
   JOB_ACTIONS,
-  listAllowedActions,
 } from '@embossa/domain/lifecycle.js';
 import fc from 'fast-check';
 import { assertProperty } from '../support/properties.js';
 
 const STATUSES = ['open', 'scheduled', 'in_progress', 'completed', 'cancelled', 'expired'];
+
+const listAllowedActions = (job, role, now) =>
+  Object.keys(JOB_ACTIONS).filter((action) => isActionAllowed(job, role, action, now));
 
 /** All hours in this file are relative to the appointment. */
 const toInstant = (hours) => addHours('2027-02-10T16:00Z', hours);
@@ -61,7 +63,7 @@ test.each([
     ],
   ],
   ['scheduled', 'bidder', []],
-  ['in_progress', 'client', ['revertStart', 'cancelOnBlock', 'sendMessage', 'addDocument']],
+  ['in_progress', 'client', ['revertStart', 'escalateOnBlock', 'sendMessage', 'addDocument']],
   ['in_progress', 'notary', ['complete', 'cancelOnBlock', 'sendMessage', 'addDocument']],
   ['completed', 'client', ['dispute', 'review', 'postAgain', 'sendMessage', 'addDocument']],
   ['completed', 'notary', ['sendMessage', 'addDocument']],
