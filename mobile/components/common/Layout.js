@@ -16,9 +16,7 @@ export function Row({ gap = 'md', align = 'center', justify, wrap, fill, style, 
 /** Two items at opposite ends of a line. The second wraps below if they don't fit. */
 export function SpreadRow({ fill, children }) {
   return (
-    <Row wrap fill={fill} justify="space-between" style={styles.spread}>
-      {children}
-    </Row>
+    <View style={[styles.row, styles.wrap, styles.spread, fill && styles.fill]}>{children}</View>
   );
 }
 
@@ -35,7 +33,7 @@ export function Divider({ color = colors.hairline }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },
-  spread: { rowGap: 2, columnGap: space.sm },
+  spread: { alignItems: 'center', justifyContent: 'space-between', rowGap: 2, columnGap: space.sm },
   fill: { flex: 1, minWidth: 0 },
   divider: { height: 1 },
 });

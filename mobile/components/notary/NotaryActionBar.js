@@ -19,7 +19,8 @@ export function NotaryActionBar({ job, now, isCompact, onAction }) {
   const canAnnounceArrival = canViewerAct(job, 'announceArrival', now);
   const buttonProps = {
     isCompact,
-    ...(canAnnounceArrival ? { style: styles.oneOfThree } : { fill: true }),
+    fill: !canAnnounceArrival,
+    style: canAnnounceArrival && styles.oneOfThree,
   };
   const startJob = () =>
     isEarlyStart(job, now)
