@@ -1,8 +1,11 @@
 import { userInfo } from 'node:os';
 import dotenv from 'dotenv';
+import pRetry from 'p-retry';
 import pg from 'pg';
 
 const DATABASE_DOES_NOT_EXIST = '3D000';
+const INSUFFICIENT_PRIVILEGE = '42501';
+const DROP_RETRY_COUNT = 5;
 const CONNECT_TIMEOUT_MS = 5000;
 
 dotenv.config({ quiet: true });
@@ -40,8 +43,11 @@ export async function ensureDatabase(databaseUrl) {
   }
 }
 
-export const dropDatabase = (databaseUrl) =>
-  runSql(
-    buildDatabaseUrl('postgres', databaseUrl),
-    `DROP DATABASE IF EXISTS ${quoteDatabaseName(databaseUrl)} WITH (FORCE)`,
-  );
+export function dropDatabase(databaseUrl) {
+  const statement = `DROP DATABASE IF EXISTS ${quoteDatabaseName(databaseUrl)} WITH (FORCE)`;
+  // Only a superuser may terminate an autovacuum worker, so any other role waits for it to finish.
+  return pRetry(() => runSql(buildDatabaseUrl('postgres', databaseUrl), statement), {
+    retries: DROP_RETRY_COUNT,
+    shouldRetry: (error) => error.code === INSUFFICIENT_PRIVILEGE,
+  });
+}
