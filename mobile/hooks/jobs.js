@@ -51,12 +51,13 @@ export function useAllActiveJobs() {
 /** Caches the next active jobs, so that their address and details open where there is no signal. */
 export function usePrefetchActiveJobs() {
   const queryClient = useQueryClient();
-  const { items } = useOwnJobs('active');
+  const { items, query } = useOwnJobs('active');
+  // Runs after every fetch of the list, changed or not, since a refresh cancels running prefetches.
   useEffect(() => {
     // With staleTime: Infinity, only jobs that are missing or invalidated are fetched.
     for (const { id } of items.slice(0, PREFETCHED_JOB_COUNT))
       queryClient.prefetchQuery({ ...buildJobQuery(id), staleTime: Infinity });
-  }, [items, queryClient]);
+  }, [items, query.dataUpdatedAt, queryClient]);
 }
 
 /** A mutation for a lifecycle `action`. Its variables are `{ jobId, ...body }`. */
