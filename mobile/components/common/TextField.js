@@ -26,7 +26,6 @@ export function TextField({
   hint,
   icon,
   limit,
-  fill,
   multiline,
   ...inputProps
 }) {
@@ -53,7 +52,6 @@ export function TextField({
       accessory={counter}
       hint={hint}
       error={error?.message}
-      fill={fill}
     >
       <View
         style={[fieldStyles.box, isFocused && fieldStyles.focused, error && fieldStyles.invalid]}

@@ -16,7 +16,6 @@ import { useAllActiveJobs } from '../../hooks/jobs.js';
 import { Card } from '../common/Card.js';
 import { Checkbox } from '../common/Checkbox.js';
 import { FieldError } from '../common/Field.js';
-import { Row } from '../common/Layout.js';
 import { Notice } from '../common/Notice.js';
 import { TextField } from '../common/TextField.js';
 import { ValueRow } from '../common/ValueRow.js';
@@ -83,19 +82,16 @@ export function OfferFields({ control, job, now }) {
       {job.state !== user.commissionState && (
         <AuthorityConfirmation control={control} job={job} commissionState={user.commissionState} />
       )}
-      <Row gap="sm" align="flex-start">
-        <TextField fill control={control} name="priceCents" type="amount" label="Your price" />
-        {job.mode === 'mobile' && (
-          <TextField
-            fill
-            control={control}
-            name="travelCents"
-            type="amount"
-            label="Travel part"
-            isOptional
-          />
-        )}
-      </Row>
+      <TextField control={control} name="priceCents" type="amount" label="Your price" />
+      {job.mode === 'mobile' && (
+        <TextField
+          control={control}
+          name="travelCents"
+          type="amount"
+          label="Travel part"
+          isOptional
+        />
+      )}
       <PricePreview control={control} />
       <AppointmentFields
         control={control}
