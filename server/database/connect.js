@@ -2,6 +2,7 @@ import pg from 'pg';
 import { Sequelize } from 'sequelize';
 import { defineModels } from '../models/index.js';
 import { DatabaseClient } from './client.js';
+import { DatabasePool } from './pool.js';
 import {
   createRowFinder,
   createStatementRunner,
@@ -17,7 +18,7 @@ const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
 
 function createPool(connectionString, logger, options) {
-  const pool = new pg.Pool({
+  const pool = new DatabasePool({
     connectionString,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,

@@ -22,8 +22,11 @@ const selectConnections = (databaseUrl, expression, condition) =>
 export const terminateConnections = async (databaseUrl, condition = 'true') =>
   (await selectConnections(databaseUrl, 'pg_terminate_backend(pid)', condition)).length;
 
-export const waitForBlockedQuery = (databaseUrl) =>
-  waitUntil(async () => (await selectConnections(databaseUrl, 'pid', IS_BLOCKED)).length > 0);
+export const waitForBlockedQuery = (databaseUrl, condition = 'true') =>
+  waitUntil(
+    async () =>
+      (await selectConnections(databaseUrl, 'pid', `${IS_BLOCKED} AND ${condition}`)).length > 0,
+  );
 
 /** Runs `work` while this one database has no connections and refuses new ones. */
 export async function runDuringOutage(databaseUrl, work) {

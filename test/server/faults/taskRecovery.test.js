@@ -6,12 +6,19 @@ import {
 } from '@embossa/server/tasks/maintenance.js';
 import { createTaskList } from '@embossa/server/tasks/taskList.js';
 import { jest } from '@jest/globals';
+import pg from 'pg';
 import { readBody } from '../../support/actors.js';
-import { holdLock, IS_BLOCKED, terminateConnections } from '../../support/databaseFaults.js';
+import {
+  holdLock,
+  IS_BLOCKED,
+  terminateConnections,
+  waitForBlockedQuery,
+} from '../../support/databaseFaults.js';
 import { createOfferedJob } from '../../support/jobs.js';
 import { setUpServer } from '../../support/serverSuite.js';
 import { waitUntil } from '../../support/waitUntil.js';
 
+const TAKE_ADVISORY_LOCK = 'SELECT pg_advisory_xact_lock(1)';
 const IS_RESULT_QUERY = `${IS_BLOCKED} AND query LIKE 'delete from%'`;
 
 const server = setUpServer({ logLevel: 'silent' });
@@ -96,6 +103,14 @@ describe('the worker', () => {
       enqueueMail('Slow');
     });
 
+  function blockListenQueries() {
+    const { query: runQuery } = pg.Client.prototype;
+    jest.spyOn(pg.Client.prototype, 'query').mockImplementation(function (text, ...rest) {
+      const isListen = typeof text === 'string' && text.startsWith('LISTEN');
+      return runQuery.call(this, isListen ? `${TAKE_ADVISORY_LOCK}; ${text}` : text, ...rest);
+    });
+  }
+
   async function expectNextTaskToRun() {
     await enqueueMail('Next');
     await expect(waitUntil(() => listSubjects().includes('Next'))).resolves.toBe(true);
@@ -120,6 +135,21 @@ describe('the worker', () => {
     finishSecondTask();
     await waitUntil(async () => (await listTasks()).length === 2);
     finishThirdTask(Promise.reject(new Error('SMTP timeout')));
+    await expectNextTaskToRun();
+  });
+
+  // An unhandled rejection fails the test.
+  it('stops cleanly while losing the connection of its LISTEN', async () => {
+    const { databaseUrl } = server.config;
+    const releaseLock = await holdLock(databaseUrl, TAKE_ADVISORY_LOCK);
+    blockListenQueries();
+    server.startTasks();
+    await waitForBlockedQuery(databaseUrl);
+
+    await Promise.all([server.stopTasks(), terminateConnections(databaseUrl, IS_BLOCKED)]);
+    await releaseLock();
+
+    server.startTasks();
     await expectNextTaskToRun();
   });
 });
