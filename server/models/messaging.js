@@ -40,6 +40,7 @@ export const defineMessagingModels = (defineModel) => ({
     title: TEXT,
     body: TEXT,
     alertChannel: TEXT,
+    alertSentAt: DATE,
     readAt: DATE,
     createdAt: DATE,
   }),

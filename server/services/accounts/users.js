@@ -4,17 +4,20 @@ import { ConflictError, NotFoundError, UnauthenticatedError } from '../../errors
 export const findUser = ({ models, transaction }, userId) =>
   models.User.findByPk(userId, { include: 'notaryProfile', transaction });
 
-/** The row lock that serializes a user's bookings, profile changes, suspension and deletion. */
-export const lockUserRow = ({ models, transaction }, userId) =>
-  models.User.findByPk(userId, {
+/** The row lock that serializes a user's bookings, alerts, profile changes, suspension and deletion. */
+export const lockUserRows = ({ models, transaction }, userIds) =>
+  models.User.findAll({
     attributes: ['id'],
+    where: { id: userIds },
+    order: ['id'],
+    raw: true,
     transaction,
     lock: transaction.LOCK.NO_KEY_UPDATE,
   });
 
-/** Like findUser, under lockUserRow. */
+/** Like findUser, under lockUserRows. */
 export async function lockUser(tx, userId) {
-  await lockUserRow(tx, userId);
+  await lockUserRows(tx, [userId]);
   // Read after the lock: a join in the locking query would return the profile from before the wait.
   return findUser(tx, userId);
 }

@@ -89,6 +89,22 @@ describe(`${JOB_COUNT} jobs with servers killed, connections cut and providers f
     expect(repeatedJobIds).toEqual([]);
   });
 
+  it('text the notary about every accepted offer', async () => {
+    const expectedTexts = await deployment.runSql(`
+      SELECT u.phone, concat('Embossa: ', n.title, '. ', n.body) AS text, count(*)::int
+      FROM notifications n JOIN users u ON u.id = n."userId"
+      WHERE n.type = 'scheduled' AND u.role = 'notary' GROUP BY 1, 2`);
+    const countReceived = ({ phone, text }) =>
+      deployment.smsGateway.requests.filter(
+        ({ query }) => query.to === phone && query.text === text,
+      ).length;
+
+    expect(expectedTexts).not.toEqual([]);
+    expect(expectedTexts.filter((expected) => countReceived(expected) < expected.count)).toEqual(
+      [],
+    );
+  });
+
   it('finish every queued task', async () => {
     // A sweep has one attempt, because the next sweep does the work of a failed one.
     const text = 'SELECT task_identifier FROM graphile_worker.jobs WHERE max_attempts > 1';

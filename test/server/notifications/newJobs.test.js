@@ -112,6 +112,16 @@ describe('new-work texts', () => {
     expect(countTexts()).toBe(5);
   });
 
+  test('are not sent once the job has been cancelled', async () => {
+    const job = await publishJob(client);
+    await announceJob(server.context, { jobId: job.id });
+    await client.post(`/jobs/${job.id}/cancel`).expect(200);
+
+    await server.runTasks();
+
+    expect(countTexts()).toBe(0);
+  });
+
   test.each([
     ['that evening, on the next UTC day', '2027-02-02T19:00:00-06:00', 5],
     ['the next morning', '2027-02-03T08:00:00-06:00', 6],

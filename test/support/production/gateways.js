@@ -6,12 +6,10 @@ import { SMTPServer } from 'smtp-server';
 /** An HTTP gateway that records each accepted request. `getStatus` chooses its answer. */
 export async function startSmsGateway() {
   const gateway = { requests: [], getStatus: () => 202 };
-  const server = http.createServer((request, response) => {
-    const status = request.url.startsWith('/send?') ? gateway.getStatus() : 200;
-    if (status < 300) {
-      const query = Object.fromEntries(new URL(request.url, gateway.url).searchParams);
-      gateway.requests.push({ url: request.url, query });
-    }
+  const server = http.createServer(async (request, response) => {
+    const query = Object.fromEntries(new URL(request.url, gateway.url).searchParams);
+    const status = request.url.startsWith('/send?') ? await gateway.getStatus(query) : 200;
+    if (status < 300) gateway.requests.push({ url: request.url, query });
     response.writeHead(status, { Location: '/login', Connection: 'close' }).end();
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
