@@ -24,7 +24,7 @@ export async function createContext({ config, payments, sms, mail, clock, logDes
     storage,
     payments: guardedPayments,
     rateLimiters: createRateLimiters(config.rateLimits, database.libraryPool),
-    realtime: await createRealtime(config, database.libraryPool, logger),
+    realtime: await createRealtime(config, database, logger),
   };
 }
 

@@ -1,13 +1,24 @@
 const DEADLOCK_DETECTED = '40P01';
 const MAX_ATTEMPTS = 3;
 
-async function commitWork(context, work, attempt = 1) {
+async function runWork(context, transaction, work) {
+  const events = [];
   const effects = [];
+  const result = await work({
+    ...context,
+    transaction,
+    emitToUsers: (userIds, name, payload) => events.push({ userIds, name, payload }),
+    runAfterCommit: (effect) => effects.push(effect),
+  });
+  await context.realtime.publishEvents(events, transaction);
+  return { result, effects };
+}
+
+async function commitWork(context, work, attempt = 1) {
   try {
-    const result = await context.sequelize.transaction((transaction) =>
-      work({ ...context, transaction, runAfterCommit: (effect) => effects.push(effect) }),
+    return await context.sequelize.transaction((transaction) =>
+      runWork(context, transaction, work),
     );
-    return { result, effects };
   } catch (error) {
     if (error.parent?.code !== DEADLOCK_DETECTED || attempt === MAX_ATTEMPTS) throw error;
     return commitWork(context, work, attempt + 1);
@@ -25,9 +36,10 @@ async function runEffect(context, effect) {
 }
 
 /**
- * Calls `work(tx)`, where `tx` is the context plus `transaction` and `runAfterCommit`. A deadlock
- * repeats `work`, so socket events and provider calls belong in `runAfterCommit`. Sequelize's own
- * afterCommit hook is unsuitable: it also fires when COMMIT fails.
+ * Calls `work(tx)`, where `tx` is the context plus `transaction`, `emitToUsers` and `runAfterCommit`.
+ * Socket events are delivered if and only if the transaction commits. A deadlock repeats `work`, so
+ * provider calls belong in `runAfterCommit`. Sequelize's own afterCommit hook is unsuitable: it also
+ * fires when COMMIT fails.
  */
 export async function runTransaction(context, work) {
   const { result, effects } = await commitWork(context, work);

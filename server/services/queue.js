@@ -1,10 +1,12 @@
 // Retries back off exponentially: 25 attempts span about 4 days. A lower priority runs first.
 const DEFAULT_OPTIONS = { maxAttempts: 25, priority: 0 };
+// An alert is useless after the half hour that these attempts span.
+const ALERT_MAX_ATTEMPTS = 8;
 const OPTIONS_BY_TASK = {
-  // An alert is useless after the half hour that these attempts span.
-  deliverAlerts: { maxAttempts: 8 },
+  deliverAlerts: { maxAttempts: ALERT_MAX_ATTEMPTS },
   // A burst of new jobs must not delay payments, or alerts about booked jobs.
   announceJob: { priority: 1 },
+  deliverNewJobAlerts: { maxAttempts: ALERT_MAX_ATTEMPTS, priority: 2 },
 };
 
 /** The SQL expression that queues the task `name` with the JSON expression `payloadSql`. */

@@ -1,9 +1,9 @@
 import { once } from 'node:events';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
-import { presentMessage } from '../presenters/chat.js';
-import { presentNotification } from '../presenters/notifications.js';
+import { CHUNK_EVENT, createChunkListener } from '../database/eventChannel.js';
 import { AdapterPool } from './adapterPool.js';
+import { createPublisher } from './publisher.js';
 
 // The adapter's default of 8000 bytes lets through a payload that NOTIFY then rejects.
 const NOTIFY_MAX_BYTES = 7900;
@@ -12,8 +12,8 @@ export const getUserRoom = (userId) => `user:${userId}`;
 export const getSessionRoom = (sessionId) => `session:${sessionId}`;
 
 /** The outbound side of the sockets. Every call reaches all server processes. */
-export async function createRealtime({ publicUrl }, pool, logger) {
-  const adapterPool = new AdapterPool(pool);
+export async function createRealtime(config, { libraryPool, sequelize }, logger) {
+  const adapterPool = new AdapterPool(libraryPool);
   const io = new Server({
     serveClient: false,
     adapter: createAdapter(adapterPool, {
@@ -22,43 +22,23 @@ export async function createRealtime({ publicUrl }, pool, logger) {
     }),
   });
   await once(adapterPool, 'listening');
-  // Events from other processes were missed while the connection was down. Closing the transport,
-  // unlike disconnect(), makes each app reconnect, and it then catches up over the API.
+  // Events were missed while the connection was down. Closing the transport, unlike disconnect(),
+  // makes each app reconnect, and it then catches up over the API.
   adapterPool.on('listening', () => io.sockets.sockets.forEach(({ conn }) => conn.close()));
 
-  function emitToUsers(userIds, event, payload) {
+  function emitToLocalSockets({ userIds, name, payload }) {
+    const rooms = userIds.map(getUserRoom).filter((room) => io.sockets.adapter.rooms.has(room));
     // Socket.IO treats an empty list of rooms as a broadcast to everyone.
-    if (userIds.length > 0) io.to(userIds.map(getUserRoom)).emit(event, payload);
+    if (rooms.length > 0) io.local.to(rooms).emit(name, payload);
   }
-
-  function emitLocalNotifications(deliveries) {
-    for (const { userId, notification } of deliveries) {
-      const room = getUserRoom(userId);
-      if (io.sockets.adapter.rooms.has(room))
-        io.local.to(room).emit('notification:new', notification);
-    }
-  }
-  io.on('notifications', emitLocalNotifications);
+  io.on(
+    CHUNK_EVENT,
+    createChunkListener((events) => events.forEach(emitToLocalSockets)),
+  );
 
   return {
     io,
-    emitToUsers,
-    /** Takes one message between processes, however many users are notified. */
-    emitNotifications(notifications) {
-      const deliveries = notifications.map((notification) => ({
-        userId: notification.userId,
-        notification: presentNotification(notification),
-      }));
-      io.serverSideEmit('notifications', deliveries);
-      emitLocalNotifications(deliveries);
-    },
-    // A chat that accepts messages is never cancelled, so both parties may see the attachment.
-    emitMessage: (job, message) =>
-      emitToUsers(
-        [job.clientId, job.notaryId],
-        'message:new',
-        presentMessage(message, { publicUrl }),
-      ),
+    ...createPublisher(config, sequelize),
     disconnectSession(sessionId) {
       // The local call is immediate, whereas the cluster-wide one waits for the database.
       io.local.in(getSessionRoom(sessionId)).disconnectSockets(true);

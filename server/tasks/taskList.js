@@ -9,6 +9,7 @@ const TASKS = {
   ...SWEEPS,
   announceJob,
   deliverAlerts,
+  deliverNewJobAlerts: deliverAlerts,
   reconcilePayment: (context, { paymentId }) => reconcilePayment(context, paymentId),
   removeFiles: ({ storage }, { filePaths }) => storage.removeFiles(filePaths),
   emailOperator: ({ config, mail }, { subject, command }) =>

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { io } from 'socket.io-client';
 import { waitUntil } from './waitUntil.js';
 
-const MARKER_EVENT = 'test:marker';
+const MARKER = { jobId: 'marker' };
 
 /**
  * Opens a socket with the actor's token and records what it receives. It doesn't reconnect, so it
@@ -16,8 +16,10 @@ export async function connectSocket({ id, token, server }, url = server.url) {
     forceNew: true,
   });
   const events = [];
+  let onMarker;
   socket.onAny((name, payload) => {
-    if (name !== MARKER_EVENT) events.push({ name, payload });
+    if (payload.jobId === MARKER.jobId) onMarker?.();
+    else events.push({ name, payload });
   });
   await new Promise((resolve, reject) => {
     socket.once('connect', resolve).once('connect_error', reject);
@@ -37,8 +39,8 @@ export async function connectSocket({ id, token, server }, url = server.url) {
     /** Waits for a marker sent by the in-process `server`. Call it before asserting an absence. */
     flushEvents: () =>
       new Promise((resolve) => {
-        socket.once(MARKER_EVENT, resolve);
-        server.context.realtime.emitToUsers([id], MARKER_EVENT, {});
+        onMarker = resolve;
+        server.context.realtime.emitToUsers([id], 'chat:typing', MARKER);
       }),
   };
 }

@@ -44,7 +44,7 @@ export async function markChatRead(context, user, { jobId, seq }) {
   });
   if (unreadCount === 0) await markNotificationsRead(context, user, { jobId, type: 'message' });
   if (updatedCount > 0)
-    context.realtime.emitToUsers([getOtherPartyId(chat.job, user)], 'chat:read', {
+    await context.realtime.emitToUsers([getOtherPartyId(chat.job, user)], 'chat:read', {
       jobId,
       seq: readSeq,
     });
@@ -54,5 +54,5 @@ export async function relayTyping(context, user, { jobId }) {
   const { job } = await findOwnChat(context, user, jobId);
   assertActionAllowed(context, job, user, 'sendMessage');
   await assertCanContact(context, job);
-  context.realtime.emitToUsers([getOtherPartyId(job, user)], 'chat:typing', { jobId });
+  await context.realtime.emitToUsers([getOtherPartyId(job, user)], 'chat:typing', { jobId });
 }

@@ -72,7 +72,7 @@ export const sendMessage = (context, user, { id, jobId, body, attachmentId }) =>
     await models.Message.create(columns, { transaction, returning: false });
 
     const message = { ...columns, attachment };
-    tx.runAfterCommit(({ realtime }) => realtime.emitMessage(job, message));
+    tx.emitToUsers([job.clientId, job.notaryId], 'message:new', message);
     await notifyRecipient(tx, job, message);
     return { message, job };
   });

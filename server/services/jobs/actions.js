@@ -55,8 +55,7 @@ export const runJobAction = (context, actor, jobId, action, work) =>
 
 export function emitJobChange(tx, job) {
   const partyIds = [job.clientId, job.notaryId].filter(Boolean);
-  const payload = { jobId: job.id, status: job.status };
-  tx.runAfterCommit(({ realtime }) => realtime.emitToUsers(partyIds, 'job:status', payload));
+  tx.emitToUsers(partyIds, 'job:status', { jobId: job.id, status: job.status });
 }
 
 /**

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DEFAULT_LANGUAGE, getDocumentCategory } from '@embossa/domain/catalog.js';
 import { getNextReminderTime } from '@embossa/domain/deadlines.js';
 import { findWindowError } from '@embossa/domain/jobWindow.js';
+import { buildNotifySql } from '../../database/eventChannel.js';
 import { defineStatement } from '../../database/statements.js';
 import { ApiError, ConflictError, FieldError, UnauthenticatedError } from '../../errors.js';
 import { InactiveAccountError } from '../accounts/users.js';
@@ -30,7 +31,8 @@ const INSERT_JOB = defineStatement(
     SELECT id, 'posted', "clientId", 'client', "createdAt" FROM j RETURNING *
   )
   SELECT (SELECT to_json(j) FROM j) AS job, to_json(client) AS client, (SELECT json_agg(event) FROM event) AS events,
-    (SELECT task.id FROM j, ${buildEnqueueSql('announceJob', "json_build_object('jobId', j.id)")} task) AS "taskId"
+    (SELECT task.id FROM j, ${buildEnqueueSql('announceJob', "json_build_object('jobId', j.id)")} task) AS "taskId",
+    (SELECT ${buildNotifySql('$eventChunks::text[]')} FROM j) AS "chunkCount"
   FROM client`,
 );
 
@@ -62,22 +64,26 @@ async function createJob(context, user, input, idempotencyKey) {
   const { windowStart, windowEnd } = input;
   const derivedColumns = deriveJobColumns(input);
   assertValidWindow(input, now);
+  const id = randomUUID();
+  const eventChunks = context.realtime.encodeEvents([
+    { userIds: [user.id], name: 'job:status', payload: { jobId: id, status: 'open' } },
+  ]);
   const [{ job, client, events }] = await context.runStatement(INSERT_JOB, {
     witnessCount: 0,
     language: DEFAULT_LANGUAGE,
     ...input,
     ...derivedColumns,
-    id: randomUUID(),
+    id,
     clientId: user.id,
     idempotencyKey,
     nextReminderAt: getNextReminderTime({ status: 'open', windowStart }, now),
     createdAt: now,
+    eventChunks,
   });
   if (client.deletedAt || client.suspendedAt) throw new UnauthenticatedError();
   if (!client.isActive) throw new InactiveAccountError();
   if (!job) throw new ConflictError('duplicate_job', 'This job has already been published.');
 
-  context.realtime.emitToUsers([user.id], 'job:status', { jobId: job.id, status: job.status });
   // to_json writes instants with an offset, and the API writes them with "Z".
   return Object.assign(
     job,

@@ -35,6 +35,7 @@ export const announceJob = (context, { jobId }) =>
           body,
           isUrgent: true,
         })),
+      { alertTask: 'deliverNewJobAlerts' },
     );
     await job.update({ notifiedNotaryCount: notaries.length }, { transaction });
     emitJobChange(tx, job);

@@ -11,7 +11,7 @@ const INSERT_NOTIFICATIONS =
  * Stores `{ userId, type, title, body, jobId?, actorId?, isUrgent? }` items and emits them once `tx`
  * commits. An urgent one also goes by SMS or mail if the user has no live socket.
  */
-export async function createNotifications(tx, items) {
+export async function createNotifications(tx, items, { alertTask = 'deliverAlerts' } = {}) {
   if (items.length === 0) return;
   const { clock, sequelize, transaction } = tx;
   const createdAt = clock.now();
@@ -20,11 +20,12 @@ export async function createNotifications(tx, items) {
     bind: [JSON.stringify(notifications)],
     transaction,
   });
-  tx.runAfterCommit(({ realtime }) => realtime.emitNotifications(notifications));
+  for (const notification of notifications)
+    tx.emitToUsers([notification.userId], 'notification:new', notification);
 
   const urgentIds = notifications.filter((_, index) => items[index].isUrgent).map(({ id }) => id);
   for (let offset = 0; offset < urgentIds.length; offset += ALERT_BATCH_SIZE) {
-    await enqueueTask(tx, 'deliverAlerts', {
+    await enqueueTask(tx, alertTask, {
       notificationIds: urgentIds.slice(offset, offset + ALERT_BATCH_SIZE),
     });
   }

@@ -1,12 +1,11 @@
 import { once } from 'node:events';
 import { MESSAGE_MAX_LENGTH } from '@embossa/domain/limits.js';
 import fc from 'fast-check';
-import { readBody } from '../../support/actors.js';
 import { terminateConnections } from '../../support/databaseFaults.js';
-import { buildJobInput, makeOffer } from '../../support/jobs.js';
 import { createChatClient } from '../../support/production/chatClient.js';
 import { setUpDeployment } from '../../support/production/deployment.js';
-import { createProxiedApi, SYSTEM_CLOCK } from '../../support/production/proxiedApi.js';
+import { createProxiedApi } from '../../support/production/proxiedApi.js';
+import { scheduleJob } from '../../support/production/scheduleJob.js';
 import { buildMessageInput } from '../../support/sockets.js';
 import { waitUntil } from '../../support/waitUntil.js';
 
@@ -32,23 +31,12 @@ beforeAll(async () => {
   api = createProxiedApi(deployment, processes);
 });
 
-async function scheduleJob() {
-  const client = await api.signUp('client');
-  const notary = await api.signUp('notary');
-  const job = await readBody(client.post('/jobs', buildJobInput({ clock: SYSTEM_CLOCK })));
-  const offer = await makeOffer(notary, job);
-  const payment = await readBody(client.post(`/offers/${offer.id}/accept`));
-  await api.submitProviderPage(payment.sheetUrl);
-  await readBody(client.post(`/payments/${payment.id}/confirm`));
-  return { job, parties: [client, notary] };
-}
-
 describe('1,000 messages through two processes, with sockets cut at random', () => {
   let parties;
   let chats;
 
   beforeAll(async () => {
-    const scenario = await scheduleJob();
+    const scenario = await scheduleJob(api);
     parties = scenario.parties;
     chats = parties.map((party) => createChatClient(party, scenario.job.id));
 
@@ -99,7 +87,7 @@ describe('with each party on its own process', () => {
   }
 
   beforeEach(async () => {
-    ({ job, parties } = await scheduleJob());
+    ({ job, parties } = await scheduleJob(api));
     await connectSockets();
   });
 
@@ -118,6 +106,16 @@ describe('with each party on its own process', () => {
       sendMessage('委'.repeat(MESSAGE_MAX_LENGTH)),
     ]);
     expect(received).toEqual(message);
+  });
+
+  it('long and short messages reach the other process in the order sent', async () => {
+    const receivedSeqs = [];
+    recipientSocket.on('message:new', ({ seq }) => receivedSeqs.push(seq));
+    const longBody = '委'.repeat(MESSAGE_MAX_LENGTH);
+    await Promise.all([longBody, 'Short', longBody, 'Short'].map(sendMessage));
+
+    await waitUntil(() => receivedSeqs.length === 4);
+    expect(receivedSeqs).toEqual([1, 2, 3, 4]);
   });
 
   it('a notification reaches the other process', async () => {

@@ -1,9 +1,12 @@
+import { announceJob } from '@embossa/server/services/notifications/announceJob.js';
 import { jest } from '@jest/globals';
 import { setEmail } from '../../support/accounts.js';
 import { createClient, createNotary } from '../../support/actors.js';
+import { holdLock, IS_BLOCKED, terminateConnections } from '../../support/databaseFaults.js';
 import { createOfferedJob, createScheduledJob, publishJob } from '../../support/jobs.js';
 import { setUpServer } from '../../support/serverSuite.js';
 import { connectSocket } from '../../support/sockets.js';
+import { waitUntil } from '../../support/waitUntil.js';
 
 const EMAIL = 'maya@example.com';
 const MAKE_RETRIES_DUE =
@@ -104,6 +107,37 @@ test('a gateway failure is retried without repeating the texts that were sent', 
   await server.runTasks();
 
   expect(notaries.map(({ phone }) => server.inbox.listMessages(phone).length)).toEqual([1, 1]);
+});
+
+test('a text is not repeated after a lost connection delays recording it', async () => {
+  const { databaseUrl } = server.config;
+  let releaseLock;
+  const sendText = jest.spyOn(server.sms, 'send');
+  await createOfferedJob(server, { client });
+  sendText.mockClear().mockImplementation(async ({ to }) => {
+    if (to === client.phone) releaseLock ??= await holdLock(databaseUrl, 'LOCK notifications');
+  });
+
+  const firstRun = server.runTasks();
+  await waitUntil(() => terminateConnections(databaseUrl, IS_BLOCKED));
+  await releaseLock();
+  await firstRun;
+  await server.context.sequelize.query(MAKE_RETRIES_DUE);
+  await server.runTasks();
+
+  expect(sendText.mock.calls.filter(([{ to }]) => to === client.phone)).toHaveLength(1);
+});
+
+test('news of a booked job is sent before texts about earlier new work', async () => {
+  const { notary, job } = await createScheduledJob(server, { client });
+  await server.runTasks();
+  await announceJob(server.context, { jobId: (await publishJob(client)).id });
+  await notary.post(`/jobs/${job.id}/on-my-way`, { etaMinutes: 10 }).expect(200);
+  const sendText = jest.spyOn(server.sms, 'send');
+
+  await server.runTasks();
+
+  expect(sendText.mock.calls.map(([{ to }]) => to)).toEqual([client.phone, notary.phone]);
 });
 
 test('a repeated "On my way" is texted five times an hour at most', async () => {
