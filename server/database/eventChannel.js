@@ -6,22 +6,25 @@ import { MessageType } from 'socket.io-adapter';
 const ADAPTER_CHANNEL = 'socket.io#/';
 const ADAPTER_ENVELOPE = { uid: 'emitter', nsp: '/', type: MessageType.SERVER_SIDE_EMIT };
 
-// A NOTIFY payload must be under 8,000 bytes, and a code point takes at most 4.
-const CHUNK_PATTERN = /.{1,1950}/gsu;
+// With its envelope, a chunk must stay under NOTIFY's limit of 8,000 bytes.
+const CHUNK_LENGTH = 7800;
 
 /** The server-side event that the adapter emits for each chunk. */
 export const CHUNK_EVENT = 'chunk';
 
 /** Returns the NOTIFY payloads that carry `events`, in the order to send them. */
-export const encodeChunks = (events) =>
-  JSON.stringify(events)
-    .match(CHUNK_PATTERN)
-    .map((text, index, { length: count }) =>
-      JSON.stringify({
-        ...ADAPTER_ENVELOPE,
-        data: { packet: [CHUNK_EVENT, { index, count, text }] },
-      }),
-    );
+export function encodeChunks(events) {
+  // Base64 takes one byte a character, and needs no escaping in JSON or in an SQL array.
+  const encoded = Buffer.from(JSON.stringify(events)).toString('base64');
+  const count = Math.ceil(encoded.length / CHUNK_LENGTH);
+  return Array.from({ length: count }, (_, index) => {
+    const text = encoded.slice(index * CHUNK_LENGTH, (index + 1) * CHUNK_LENGTH);
+    const packet = [CHUNK_EVENT, { index, count, text }];
+    return JSON.stringify({ ...ADAPTER_ENVELOPE, data: { packet } });
+  });
+}
+
+const decodeEvents = (texts) => JSON.parse(Buffer.from(texts.join(''), 'base64').toString());
 
 /** The SQL expression that sends `payloadsSql`, a text[] expression holding a result of encodeChunks. */
 export const buildNotifySql = (payloadsSql) =>
@@ -33,6 +36,6 @@ export function createChunkListener(onEvents) {
   return ({ index, count, text }) => {
     if (index === 0) texts = [];
     texts.push(text);
-    if (texts.length === count) onEvents(JSON.parse(texts.splice(0).join('')));
+    if (texts.length === count) onEvents(decodeEvents(texts.splice(0)));
   };
 }

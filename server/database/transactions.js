@@ -7,7 +7,7 @@ async function runWork(context, transaction, work) {
   const result = await work({
     ...context,
     transaction,
-    emitToUsers: (userIds, name, payload) => events.push({ userIds, name, payload }),
+    emitEvent: (event) => events.push(event),
     runAfterCommit: (effect) => effects.push(effect),
   });
   await context.realtime.publishEvents(events, transaction);
@@ -36,7 +36,7 @@ async function runEffect(context, effect) {
 }
 
 /**
- * Calls `work(tx)`, where `tx` is the context plus `transaction`, `emitToUsers` and `runAfterCommit`.
+ * Calls `work(tx)`, where `tx` is the context plus `transaction`, `emitEvent` and `runAfterCommit`.
  * Socket events are delivered if and only if the transaction commits. A deadlock repeats `work`, so
  * provider calls belong in `runAfterCommit`. Sequelize's own afterCommit hook is unsuitable: it also
  * fires when COMMIT fails.

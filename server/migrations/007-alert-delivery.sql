@@ -2,3 +2,6 @@
 ALTER TABLE notifications ADD COLUMN "alertSentAt" timestamptz(3);
 
 UPDATE notifications SET "alertSentAt" = "createdAt" WHERE "alertChannel" IS NOT NULL;
+
+-- Alert limits count a user's few alerts, not the hundreds of notifications that a city brings daily.
+CREATE INDEX notifications_alerted ON notifications ("userId", "createdAt") WHERE "alertChannel" IS NOT NULL;

@@ -15,12 +15,14 @@ export function buildEnqueueSql(name, payloadSql) {
   return `graphile_worker.add_job('${name}', ${payloadSql}, max_attempts := ${maxAttempts}, priority := ${priority})`;
 }
 
-/** Adds a task of tasks/taskList.js to the queue. It commits or rolls back with `tx`. */
-export const enqueueTask = ({ sequelize, transaction }, name, payload) =>
-  sequelize.query(`SELECT FROM ${buildEnqueueSql(name, '$1::json')}`, {
-    bind: [JSON.stringify(payload)],
+/** Queues a task of tasks/taskList.js once for each payload. They commit or roll back with `tx`. */
+export const enqueueTasks = ({ sequelize, transaction }, name, payloads) =>
+  sequelize.query(`SELECT FROM json_array_elements($1) item, ${buildEnqueueSql(name, 'item')}`, {
+    bind: [JSON.stringify(payloads)],
     transaction,
   });
+
+export const enqueueTask = (tx, name, payload) => enqueueTasks(tx, name, [payload]);
 
 /** Emails the operator. `subject` must hold no personal data, as the queue stores it. */
 export const notifyOperator = (tx, subject, command) =>

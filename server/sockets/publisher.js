@@ -14,14 +14,16 @@ const EVENT_PRESENTERS = {
   'chat:typing': ({ jobId }) => ({ jobId }),
 };
 
-/** Sends `{ userIds, name, payload }` events to every server process, this one included. */
+/**
+ * Sends `{ name, userIds, payload, payloadIds? }` events to every server process, this one included.
+ * With `payloadIds`, each user receives the payload under the `id` at their index.
+ */
 export function createPublisher({ publicUrl }, sequelize) {
   const encodeEvents = (events) =>
     encodeChunks(
-      events.map(({ userIds, name, payload }) => ({
-        userIds,
-        name,
-        payload: EVENT_PRESENTERS[name](payload, { publicUrl }),
+      events.map((event) => ({
+        ...event,
+        payload: EVENT_PRESENTERS[event.name](event.payload, { publicUrl }),
       })),
     );
 
@@ -33,6 +35,6 @@ export function createPublisher({ publicUrl }, sequelize) {
   return {
     encodeEvents,
     publishEvents,
-    emitToUsers: (userIds, name, payload) => publishEvents([{ userIds, name, payload }]),
+    emitEvent: (event) => publishEvents([event]),
   };
 }

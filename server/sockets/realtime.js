@@ -26,10 +26,11 @@ export async function createRealtime(config, { libraryPool, sequelize }, logger)
   // makes each app reconnect, and it then catches up over the API.
   adapterPool.on('listening', () => io.sockets.sockets.forEach(({ conn }) => conn.close()));
 
-  function emitToLocalSockets({ userIds, name, payload }) {
-    const rooms = userIds.map(getUserRoom).filter((room) => io.sockets.adapter.rooms.has(room));
-    // Socket.IO treats an empty list of rooms as a broadcast to everyone.
-    if (rooms.length > 0) io.local.to(rooms).emit(name, payload);
+  function emitToLocalSockets({ name, userIds, payload, payloadIds }) {
+    userIds.map(getUserRoom).forEach((room, index) => {
+      if (io.sockets.adapter.rooms.has(room))
+        io.local.to(room).emit(name, payloadIds ? { ...payload, id: payloadIds[index] } : payload);
+    });
   }
   io.on(
     CHUNK_EVENT,

@@ -1,3 +1,4 @@
+import { limitFunction } from 'p-limit';
 import { deliverAlerts } from '../services/notifications/alerts.js';
 import { announceJob } from '../services/notifications/announceJob.js';
 import { reconcilePayment } from '../services/payments/reconcile.js';
@@ -7,7 +8,8 @@ const SWEEPS = { ...MINUTELY_SWEEPS, ...HOURLY_SWEEPS };
 
 const TASKS = {
   ...SWEEPS,
-  announceJob,
+  // Each run writes up to thousands of rows, and several at once would slow every request.
+  announceJob: limitFunction(announceJob, { concurrency: 1 }),
   deliverAlerts,
   deliverNewJobAlerts: deliverAlerts,
   reconcilePayment: (context, { paymentId }) => reconcilePayment(context, paymentId),

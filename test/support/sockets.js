@@ -40,7 +40,7 @@ export async function connectSocket({ id, token, server }, url = server.url) {
     flushEvents: () =>
       new Promise((resolve) => {
         onMarker = resolve;
-        server.context.realtime.emitToUsers([id], 'chat:typing', MARKER);
+        server.context.realtime.emitEvent({ name: 'chat:typing', userIds: [id], payload: MARKER });
       }),
   };
 }

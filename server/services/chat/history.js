@@ -44,9 +44,10 @@ export async function markChatRead(context, user, { jobId, seq }) {
   });
   if (unreadCount === 0) await markNotificationsRead(context, user, { jobId, type: 'message' });
   if (updatedCount > 0)
-    await context.realtime.emitToUsers([getOtherPartyId(chat.job, user)], 'chat:read', {
-      jobId,
-      seq: readSeq,
+    await context.realtime.emitEvent({
+      name: 'chat:read',
+      userIds: [getOtherPartyId(chat.job, user)],
+      payload: { jobId, seq: readSeq },
     });
 }
 
@@ -54,5 +55,9 @@ export async function relayTyping(context, user, { jobId }) {
   const { job } = await findOwnChat(context, user, jobId);
   assertActionAllowed(context, job, user, 'sendMessage');
   await assertCanContact(context, job);
-  await context.realtime.emitToUsers([getOtherPartyId(job, user)], 'chat:typing', { jobId });
+  await context.realtime.emitEvent({
+    name: 'chat:typing',
+    userIds: [getOtherPartyId(job, user)],
+    payload: { jobId },
+  });
 }

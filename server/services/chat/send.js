@@ -24,16 +24,17 @@ async function notifyRecipient(tx, job, message) {
     attributes: ['id', 'displayName'],
     transaction,
   });
-  const recipient = { userId: getOtherPartyId(job, sender), jobId: job.id };
+  const recipientId = getOtherPartyId(job, sender);
   const supersededTypes = message.attachmentPath ? ['message', 'document'] : ['message'];
   await models.Notification.destroy({
-    where: { ...recipient, type: supersededTypes, readAt: null },
+    where: { userId: recipientId, jobId: job.id, type: supersededTypes, readAt: null },
     transaction,
   });
   const body = [...message.body].slice(0, PREVIEW_LENGTH).join('') || 'Sent you a file.';
   await createNotifications(tx, [
     {
-      ...recipient,
+      userIds: [recipientId],
+      jobId: job.id,
       actorId: sender.id,
       type: 'message',
       title: `Message from ${getFirstName(sender.displayName)}`,
@@ -72,7 +73,7 @@ export const sendMessage = (context, user, { id, jobId, body, attachmentId }) =>
     await models.Message.create(columns, { transaction, returning: false });
 
     const message = { ...columns, attachment };
-    tx.emitToUsers([job.clientId, job.notaryId], 'message:new', message);
+    tx.emitEvent({ name: 'message:new', userIds: [job.clientId, job.notaryId], payload: message });
     await notifyRecipient(tx, job, message);
     return { message, job };
   });

@@ -15,7 +15,7 @@ function notifyOtherParty(tx, job, uploader) {
   const body = `It's with the documents of your ${job.documentType} job.`;
   return createNotifications(tx, [
     {
-      userId: getOtherPartyId(job, uploader),
+      userIds: [getOtherPartyId(job, uploader)],
       actorId: uploader.id,
       jobId: job.id,
       type: 'document',

@@ -53,10 +53,13 @@ export const runJobAction = (context, actor, jobId, action, work) =>
     return work(tx, job);
   });
 
-export function emitJobChange(tx, job) {
-  const partyIds = [job.clientId, job.notaryId].filter(Boolean);
-  tx.emitToUsers(partyIds, 'job:status', { jobId: job.id, status: job.status });
-}
+export const buildJobStatusEvent = ({ id, status, clientId, notaryId }) => ({
+  name: 'job:status',
+  userIds: [clientId, notaryId].filter(Boolean),
+  payload: { jobId: id, status },
+});
+
+export const emitJobChange = (tx, job) => tx.emitEvent(buildJobStatusEvent(job));
 
 /**
  * The only way a job changes status. Applies `changes` and the transition of `action` to the locked

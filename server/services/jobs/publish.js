@@ -8,6 +8,7 @@ import { ApiError, ConflictError, FieldError, UnauthenticatedError } from '../..
 import { InactiveAccountError } from '../accounts/users.js';
 import { geocodeAddress } from '../geocoding/geocode.js';
 import { buildEnqueueSql } from '../queue.js';
+import { buildJobStatusEvent } from './actions.js';
 import { readJobDetail } from './detail.js';
 
 // One statement, and so one transaction and one round trip. FOR SHARE waits for lockUser, so an
@@ -66,7 +67,7 @@ async function createJob(context, user, input, idempotencyKey) {
   assertValidWindow(input, now);
   const id = randomUUID();
   const eventChunks = context.realtime.encodeEvents([
-    { userIds: [user.id], name: 'job:status', payload: { jobId: id, status: 'open' } },
+    buildJobStatusEvent({ id, status: 'open', clientId: user.id }),
   ]);
   const [{ job, client, events }] = await context.runStatement(INSERT_JOB, {
     witnessCount: 0,

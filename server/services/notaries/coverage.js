@@ -18,10 +18,11 @@ const COUNT_SERVING = defineStatement(
   `SELECT count(*) ${SERVING_NOTARIES}`,
 );
 
-const LIST_SERVING = defineStatement(
-  'list-serving-notaries',
-  `SELECT p."userId" AS id, p."baseLat" AS lat, p."baseLng" AS lng ${SERVING_NOTARIES}
-    AND p."userId" NOT IN (SELECT "otherId" FROM blocked_pairs WHERE "userId" = $clientId)`,
+const LIST_SERVING_BASES = defineStatement(
+  'list-serving-bases',
+  `SELECT json_agg(p."userId") AS "notaryIds", p."baseLat" AS lat, p."baseLng" AS lng ${SERVING_NOTARIES}
+    AND p."userId" NOT IN (SELECT "otherId" FROM blocked_pairs WHERE "userId" = $clientId)
+  GROUP BY p."baseLat", p."baseLng"`,
 );
 
 export async function countServingNotaries({ clock, runStatement }, { lat, lng }) {
@@ -29,5 +30,6 @@ export async function countServingNotaries({ clock, runStatement }, { lat, lng }
   return count;
 }
 
-export const listServingNotaries = ({ clock, runStatement }, { lat, lng, clientId }) =>
-  runStatement(LIST_SERVING, { lat, lng, clientId, now: clock.now() });
+/** Returns `{ lat, lng, notaryIds }` for each base location of the notaries who serve a job. */
+export const listServingBases = ({ clock, runStatement }, { lat, lng, clientId }) =>
+  runStatement(LIST_SERVING_BASES, { lat, lng, clientId, now: clock.now() });

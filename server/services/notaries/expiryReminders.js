@@ -29,13 +29,13 @@ function buildReminder({ userId, kind, expiry }) {
   const date = formatDate(expiry);
   return kind
     ? {
-        userId,
+        userIds: [userId],
         type: 'credential_expiring',
         title: `${CREDENTIAL_LABELS[kind]} ends on ${date}`,
         body: 'Add the renewal to keep it on your profile.',
       }
     : {
-        userId,
+        userIds: [userId],
         type: 'commission_expiring',
         title: `Your commission ends on ${date}`,
         body: 'Update it once you renew, to keep making offers.',

@@ -4,7 +4,7 @@ import { formatLocality } from '@embossa/domain/text.js';
 import { formatDateTime } from '@embossa/domain/timeFormat.js';
 import { runTransaction } from '../../database/transactions.js';
 import { emitJobChange, lockJob } from '../jobs/actions.js';
-import { listServingNotaries } from '../notaries/coverage.js';
+import { listServingBases } from '../notaries/coverage.js';
 import { createNotifications } from './create.js';
 
 /** Notifies each notary who serves the job's location. A repeat skips those already notified. */
@@ -21,22 +21,21 @@ export const announceJob = (context, { jobId }) =>
       transaction,
     });
     const notifiedIds = new Set(earlier.map(({ userId }) => userId));
-    const notaries = await listServingNotaries(context, job);
+    const bases = await listServingBases(context, job);
     const body = `${job.documentType} in ${formatLocality(job)}, from ${formatDateTime(job.windowStart, job.timeZone)}.`;
     await createNotifications(
       tx,
-      notaries
-        .filter(({ id }) => !notifiedIds.has(id))
-        .map((notary) => ({
-          userId: notary.id,
-          jobId,
-          type: 'new_job',
-          title: `New job ${formatDistance(notary, job)} away`,
-          body,
-          isUrgent: true,
-        })),
+      bases.map((base) => ({
+        userIds: base.notaryIds.filter((id) => !notifiedIds.has(id)),
+        jobId,
+        type: 'new_job',
+        title: `New job ${formatDistance(base, job)} away`,
+        body,
+        isUrgent: true,
+      })),
       { alertTask: 'deliverNewJobAlerts' },
     );
-    await job.update({ notifiedNotaryCount: notaries.length }, { transaction });
+    const notifiedNotaryCount = bases.reduce((sum, { notaryIds }) => sum + notaryIds.length, 0);
+    await job.update({ notifiedNotaryCount }, { transaction });
     emitJobChange(tx, job);
   });

@@ -19,7 +19,7 @@ export async function notifyParties(tx, job, { type, actor, data }) {
   await createNotifications(
     tx,
     recipients.map(({ id, role }) => ({
-      userId: id,
+      userIds: [id],
       actorId: actor.id,
       jobId: job.id,
       type,

@@ -18,16 +18,8 @@ export async function declineOffers(tx, job, declineReason, where) {
   await abandonAttempt(tx, { jobId: job.id, offerId: offers.map(({ id }) => id) }, 'unavailable');
   const title = `Your offer on ${job.documentType} in ${job.city} has closed`;
   const body = DECLINE_REASON_LABELS[declineReason];
-  await createNotifications(
-    tx,
-    offers.map(({ notaryId }) => ({
-      userId: notaryId,
-      jobId: job.id,
-      type: 'offer_declined',
-      title,
-      body,
-    })),
-  );
+  const userIds = offers.map(({ notaryId }) => notaryId);
+  await createNotifications(tx, [{ userIds, jobId: job.id, type: 'offer_declined', title, body }]);
   return count;
 }
 

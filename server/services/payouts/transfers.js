@@ -36,7 +36,7 @@ async function recordTransfer(tx, { id, jobId, notaryId, amountCents }, provider
   if (updatedCount === 0 || (await findUser(tx, notaryId)).deletedAt) return;
   await createNotifications(tx, [
     {
-      userId: notaryId,
+      userIds: [notaryId],
       jobId,
       type: 'payout_paid',
       title: `${formatMoney(amountCents)} paid out`,

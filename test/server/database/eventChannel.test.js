@@ -8,7 +8,7 @@ import { connectSocket } from '../../support/sockets.js';
 
 const NOTIFY_MAX_BYTES = 7999;
 
-// Each unit is repeated, so that whole chunks consist of the widest or most escaped characters.
+// Long enough that chunk boundaries fall inside wide and escaped characters.
 const longTexts = fc
   .tuple(
     fc.constantFrom('a', '"', '\\', '\n', '\u0001', '\u2028', '委', '😀', '\ud83d'),
@@ -50,7 +50,7 @@ describe('an event', () => {
     const connection = await connectSocket(client);
 
     await runTransaction(server.context, (tx) => {
-      tx.emitToUsers([client.id], 'job:status', { jobId: client.id, status: 'open' });
+      tx.emitEvent({ name: 'job:status', userIds: [client.id], payload: { status: 'open' } });
       throw new Error('Rolled back');
     }).catch(() => {});
 

@@ -13,7 +13,12 @@ let client;
 
 beforeEach(async () => {
   client = await createClient(server);
-  const item = { userId: client.id, type: 'no_offers', title: 'No offers yet', body: 'Widen it.' };
+  const item = {
+    userIds: [client.id],
+    type: 'no_offers',
+    title: 'No offers yet',
+    body: 'Widen it.',
+  };
   await runTransaction(server.context, (tx) =>
     createNotifications(tx, Array(NOTIFICATION_COUNT).fill(item)),
   );

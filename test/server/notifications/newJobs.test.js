@@ -42,6 +42,19 @@ describe('a new job', () => {
     });
   });
 
+  test('reaches each notary of one ZIP code under the id of their own notification', async () => {
+    const notaries = [notary, await createNotary(server)];
+    const connections = await Promise.all(notaries.map((actor) => connectSocket(actor)));
+
+    await publishAndAnnounce();
+
+    const live = await Promise.all(
+      connections.map(({ waitForEvent }) => waitForEvent('notification:new')),
+    );
+    const stored = await Promise.all(notaries.map((actor) => listNotifications(actor, 'new_job')));
+    expect(live).toEqual(stored.flat());
+  });
+
   test('is not announced by the request that publishes it', async () => {
     await publishJob(client);
 
