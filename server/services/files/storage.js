@@ -6,7 +6,7 @@ export const PHOTOS_DIRECTORY = 'photos';
 export const DOCUMENTS_DIRECTORY = 'documents';
 
 async function flushToDisk(path) {
-  const handle = await open(path, 'r+');
+  const handle = await open(path, 'r');
   try {
     await handle.sync();
     return (await handle.stat()).size;
@@ -36,6 +36,8 @@ export async function createFileStorage(rootDirectory) {
       const sizeBytes = await flushToDisk(sourcePath);
       await writeFile(resolveMarkerPath(filePath), '');
       await rename(sourcePath, resolvePath(filePath));
+      // Until its directory is flushed, a power loss can undo the rename of an acknowledged file.
+      await flushToDisk(resolvePath(directory));
       return { filePath, sizeBytes };
     },
     clearPendingMarker: (filePath) => rm(resolveMarkerPath(filePath), { force: true }),
