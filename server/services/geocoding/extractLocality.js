@@ -8,7 +8,7 @@ const STREET_LIKE_CODE = /^([Cc][Tt]|[Nn]\.? ?[Ee]|Wy|La|Al|Fl|Co)\.?$/;
 const QUADRANT = /^n\.? ?e\.?$/i;
 const STREET_SUFFIX =
   'st|street|ave|avenue|blvd|boulevard|rd|road|dr|drive|ln|lane|ct|court|way|pl|place|pkwy|parkway|hwy|highway|cir|circle|trl|trail|ter|terrace|loop|expy|sq|square';
-const NAMED_STREET = `\\S \\S+ (${STREET_SUFFIX})\\b\\.?`;
+const NAMED_STREET = `\\S (\\S+ (${STREET_SUFFIX})|broadway)\\b\\.?`;
 // Matches "12 Oak St", "12 Oak St SW" and "12 Oak St Apt 4", but neither "9" nor "9 Old".
 const COMPLETE_STREET = new RegExp(
   `${NAMED_STREET}( [ns][ew]?| [ew]| .*\\d\\w?| (${UNIT_DESIGNATOR})\\.? \\w)?$`,
@@ -50,12 +50,17 @@ const findCertainMatch = (matches, zipRecord) =>
   matches.find(({ cityZips }) => cityZips.includes(zipRecord)) ??
   matches.find(({ rest }) => COMPLETE_STREET.test(rest));
 
+// Tells the state in "100 Main Hartford CT" from the court in "9 Old Madison Ct" or "9 OLD MADISON CT".
+const standsOutInCapitals = (code, rest) =>
+  code === code.toUpperCase() && rest !== rest.toUpperCase();
+
 /** Reads `suffix` as the name of `state`. Returns null if it is part of the street instead. */
 function extractStateLocality({ suffix, rest, isWholeSegment }, state, zipRecord) {
   const isStreetLike = STREET_LIKE_CODE.test(suffix);
   const matches = listCityMatches(rest, state);
   // In "100 Broadway Austin TX 78701" nothing but the table tells where the city starts.
-  const isUnmarked = zipRecord && !isStreetLike && !CITY_BOUNDARY.test(rest);
+  const isUnmarked =
+    zipRecord && (!isStreetLike || standsOutInCapitals(suffix, rest)) && !CITY_BOUNDARY.test(rest);
   const match = findCertainMatch(matches, zipRecord) ?? (isUnmarked ? matches[0] : undefined);
   if (match) return { street: match.rest, state, cityZips: match.cityZips };
 

@@ -37,6 +37,8 @@ test.each([
   ['100 Maryland Ave, NE 20002', '100 Maryland Ave, NE, Washington, DC 20002'],
   ['12 Oak St N.E. 68102', '12 Oak St N.E., Omaha, NE 68102'],
   ['9 Madison Ct 06443', '9 Madison Ct, Madison, CT 06443'],
+  ['9 Old Madison Ct 78704', '9 Old Madison Ct, Austin, TX 78704'],
+  ['9 OLD MADISON CT 78704', '9 OLD MADISON CT, Austin, TX 78704'],
   ['100 Texas 77002', '100 Texas, Houston, TX 77002'],
   ['12 Oak St, 2nd Fl, 33101', '12 Oak St, 2nd Fl, Miami, FL 33101'],
   ['Acme Title Co 80202', 'Acme Title Co, Denver, CO 80202'],
@@ -74,6 +76,9 @@ test.each([
   ['1400 Juniper St, Austin, TX 90012', IN_LOS_ANGELES],
   ['1400 Juniper Austin TX 90012', IN_LOS_ANGELES],
   ['1400 Juniper St TX 90012', IN_LOS_ANGELES],
+  ['100 broadway new haven ct 90012', IN_LOS_ANGELES],
+  ['100 Main Hartford CT 90012', IN_LOS_ANGELES],
+  ['100 Dodge Omaha NE 90012', IN_LOS_ANGELES],
   ['1400 Juniper St, Autsin, TX 90012', IN_LOS_ANGELES],
   ['1400 Juniper St, 90012, Austin, TX', IN_LOS_ANGELES],
 ])('%j is not found: %s', (text, cause) => {
