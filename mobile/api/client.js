@@ -27,8 +27,8 @@ export const configureApi = (settings) => Object.assign(connection, settings);
 
 export const buildApiUrl = (path) => `${connection.serverUrl}/api${path}`;
 
-export const getAuthHeaders = () =>
-  connection.token ? { Authorization: `Bearer ${connection.token}` } : {};
+export const getAuthHeaders = (token = connection.token) =>
+  token ? { Authorization: `Bearer ${token}` } : {};
 
 /** Reports a failed request to the session and connectivity handlers, and returns its error. */
 export function reportFailure({ status, body, authorization }) {
@@ -45,7 +45,7 @@ export const api = createAxios({ timeout: REQUEST_TIMEOUT_MS });
 api.interceptors.request.use(
   (request) => {
     request.baseURL = buildApiUrl('');
-    request.headers.set(getAuthHeaders());
+    if (!request.headers.has('Authorization')) request.headers.set(getAuthHeaders());
     return request;
   },
   null,

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { onlineManager, useMutation } from '@tanstack/react-query';
 import * as authApi from '../api/auth.js';
 import { geocodeAddress } from '../api/locations.js';
 import { useAuth } from '../context/AuthContext.js';
@@ -42,11 +42,19 @@ export function useAuthentication({ next, jobId }) {
   return { signIn, startSignUp, signUp };
 }
 
+// Repeated on each reconnection until it succeeds. The token is kept in memory only, so if the app
+// closes first, nobody holds it and the server drops the session once it is idle.
+function revokeToken(token) {
+  const unsubscribe = onlineManager.subscribe((isOnline) => isOnline && sendRequest());
+  const sendRequest = () =>
+    authApi.signOut(token).then(unsubscribe, (error) => error.isRefusal && unsubscribe());
+  sendRequest();
+}
+
 export function useSignOut() {
-  const { endSession } = useAuth();
+  const { endSession, token } = useAuth();
   return () => {
-    // Offline, the device is still cleared, and the server drops the session once it is idle.
-    authApi.signOut().catch(() => {});
+    revokeToken(token);
     return endSession();
   };
 }

@@ -146,3 +146,19 @@ test('signing out ends the session on the server', async ({ server, openApp }) =
 
   await expect.poll(async () => (await client.get('/me')).status).toBe(401);
 });
+
+test('signing out offline ends the session once the server is reachable', async ({
+  server,
+  openApp,
+}) => {
+  const client = await createClient(server);
+  const page = await openApp(client);
+  await expect(getText(page, 'No jobs yet')).toBeVisible();
+  await page.context().setOffline(true);
+  await signOut(page);
+  await expect(getText(page, 'Browse as guest')).toBeVisible();
+
+  await page.context().setOffline(false);
+
+  await expect.poll(async () => (await client.get('/me')).status).toBe(401);
+});
