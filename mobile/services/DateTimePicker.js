@@ -63,7 +63,7 @@ function IosPicker({ title, onChange, onClose, ...props }) {
   }
 
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} worksOffline onClose={onClose}>
       <NativePicker
         {...nativeProps}
         value={date}

@@ -76,7 +76,7 @@ export function DateTimePicker({ mode, title, onChange, onClose, ...props }) {
   }
 
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} worksOffline onClose={onClose}>
       <Picker {...props} onChange={selectValue} />
     </Sheet>
   );

@@ -19,7 +19,13 @@ export function ConfirmSheet({
   children,
 }) {
   return (
-    <Sheet title={title} onClose={onClose} onShow={onShow} closesOnBackdrop={!children}>
+    <Sheet
+      title={title}
+      onClose={onClose}
+      onShow={onShow}
+      closesOnBackdrop={!children}
+      worksOffline={!needsNetwork}
+    >
       {Boolean(text) && <Text color={colors.secondary}>{text}</Text>}
       {children}
       <ErrorNotice error={error} />

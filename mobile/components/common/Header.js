@@ -22,7 +22,7 @@ export function Header({ title, left = <BackButton />, right, children }) {
       <View style={styles.side}>{left}</View>
       <Column fill>
         {children ?? (
-          <Text variant="heading" role="heading" align="center" numberOfLines={1}>
+          <Text variant="heading" role="heading" align="center" numberOfLines={2}>
             {title}
           </Text>
         )}

@@ -5,7 +5,7 @@ import { Sheet } from './Sheet.js';
 export function SelectSheet({ title, options, value, onChange, onClose }) {
   const { closeThen, sheetProps } = useSheetDismissal(onClose);
   return (
-    <Sheet title={title} {...sheetProps}>
+    <Sheet title={title} worksOffline {...sheetProps}>
       <RadioList
         label={title}
         options={options}

@@ -16,6 +16,7 @@ export function Sheet({
   visible = true,
   closesOnBackdrop = true,
   isFullHeight,
+  worksOffline,
   children,
   ...modalProps
 }) {
@@ -63,7 +64,7 @@ export function Sheet({
             </Text>
             <IconButton icon="close" label="Close" onPress={onClose} />
           </Row>
-          <OfflineBanner />
+          {!worksOffline && <OfflineBanner />}
           {isFullHeight ? (
             children
           ) : (

@@ -38,7 +38,7 @@ function ListingPreview({ values, window, onClose }) {
     budgetCents: parseAmountCents(values.budgetCents),
   };
   return (
-    <Sheet title="What notaries will see" onClose={onClose}>
+    <Sheet title="What notaries will see" worksOffline onClose={onClose}>
       <Card>
         <ListingSummary job={job} />
         <Row gap="xs" wrap>

@@ -7,7 +7,11 @@ import { Column, Row } from '../common/Layout.js';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
 
+// A longer name is set smaller, so that it wraps between its words.
+const LARGE_NAME_MAX_LENGTH = 20;
+
 export function ProfileHero({ person, eyebrow, onChangePhoto, children }) {
+  const nameVariant = person.displayName.length > LARGE_NAME_MAX_LENGTH ? 'heading' : 'figure';
   const photo = (
     <View style={styles.ring}>
       <Avatar person={person} size={68} />
@@ -30,7 +34,7 @@ export function ProfileHero({ person, eyebrow, onChangePhoto, children }) {
           <Text variant="eyebrow" color={colors.gold}>
             {eyebrow}
           </Text>
-          <Text variant="figure" color={colors.onDark} role="heading">
+          <Text variant={nameVariant} color={colors.onDark} role="heading">
             {person.displayName}
           </Text>
           {children}
