@@ -11,6 +11,7 @@ const INVISIBLE_CHARACTERS =
 const JOINERS = /\u200C|\u200D|[\uFE00-\uFE0F]/g;
 
 const HONORIFIC = /^(mr|mrs|ms|mx|miss|dr|prof|rev|sr|sra)\.? /i;
+const NAME_SUFFIX = /(,? (jr|sr|ii|iii|iv|esq)\.?)+$/i;
 
 /** Returns "" for text that has no visible character. */
 export function normalizeText(text) {
@@ -34,6 +35,12 @@ export const removeAccents = (text) => text.normalize('NFKD').replace(/[\u0300-\
 
 export const getFirstName = (displayName) =>
   displayName.replace(HONORIFIC, '').split(' ')[0].replace(/,$/, '');
+
+export function getInitials(displayName) {
+  const words = displayName.replace(HONORIFIC, '').replace(NAME_SUFFIX, '').split(' ');
+  const letters = words.map((word) => [...word][0]);
+  return (letters.length > 1 ? letters[0] + letters.at(-1) : letters[0]).toUpperCase();
+}
 
 export const formatCount = (count, singular, plural = `${singular}s`) =>
   `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;

@@ -1,6 +1,7 @@
 import {
   formatCount,
   getFirstName,
+  getInitials,
   normalizeForParsing,
   normalizeLine,
   normalizeText,
@@ -75,6 +76,16 @@ test.each([
   ['Dana, Mobile Notary', 'Dana'],
 ])('the first name of %j is %j', (displayName, expected) => {
   expect(getFirstName(displayName)).toBe(expected);
+});
+
+test.each([
+  ['Maya Chen', 'MC'],
+  ['maya', 'M'],
+  ['Dr. Maya Lin Chen', 'MC'],
+  ['Walter Koenig III', 'WK'],
+  ['Walter Koenig, Jr., Esq.', 'WK'],
+])('the initials of %j are %j', (displayName, expected) => {
+  expect(getInitials(displayName)).toBe(expected);
 });
 
 test.each([

@@ -1,3 +1,4 @@
+import { getInitials } from '@embossa/domain/text.js';
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { radii, tones } from '../../styles/theme.js';
@@ -5,11 +6,6 @@ import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 
 const PLACEHOLDER_TONES = ['scheduled', 'success', 'warning', 'primary'];
-
-function getInitials(name) {
-  const letters = name.split(' ').map((word) => [...word][0]);
-  return (letters.length > 1 ? letters[0] + letters.at(-1) : letters[0]).toUpperCase();
-}
 
 /** The initials stay underneath the photo, so they show while it loads and if it fails. */
 export function Avatar({ person: { displayName, photoUrl, isDeleted }, size = 46 }) {
