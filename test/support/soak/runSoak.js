@@ -43,9 +43,11 @@ export async function runSoak(deployment, jobCount) {
   const pairs = await Promise.all(Array.from({ length: CONCURRENCY }, () => signUpParties(api)));
   const records = [];
   const crashReports = [];
+  let killCount = 0;
 
   async function replaceProcess(processIndex) {
     const { stop, logs, errorLines } = processes[processIndex];
+    killCount += 1;
     // Only a process that ended before the signal has an exit code.
     if ((await stop('SIGKILL')) !== null)
       crashReports.push(logs.find(({ msg }) => msg === 'shutting down') ?? errorLines);
@@ -74,5 +76,5 @@ export async function runSoak(deployment, jobCount) {
     }),
   );
   deployment.smsGateway.getStatus = () => 202;
-  return { records, processes, crashReports };
+  return { records, processes, crashReports, killCount };
 }
