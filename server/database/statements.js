@@ -12,7 +12,7 @@ export const STATEMENT_SESSION_SETTINGS = `
 
 /** Converts "2027-02-02 16:00:00.12+00" to "2027-02-02T16:00:00.120Z", without the cost of a Date. */
 function convertToIsoString(text) {
-  const milliseconds = text.slice(20, -3).padEnd(3, '0').slice(0, 3);
+  const milliseconds = text.slice(20, text.lastIndexOf('+')).padEnd(3, '0').slice(0, 3);
   return `${text.slice(0, 10)}T${text.slice(11, 19)}.${milliseconds}Z`;
 }
 
@@ -39,12 +39,26 @@ export function defineStatement(name, sql) {
   return { name, text, parameterNames };
 }
 
+/**
+ * Like defineStatement, for a page of wide rows: they arrive as one JSON value, which decodes faster
+ * than hundreds of fields. JSON has no types, so `instantColumns` names the timestamptz columns.
+ */
+export const defineJsonStatement = (name, sql, instantColumns) => ({
+  ...defineStatement(name, `SELECT coalesce(json_agg(item), '[]') AS items FROM (${sql}) item`),
+  decodeRows([{ items }]) {
+    for (const item of items)
+      for (const column of instantColumns) item[column] &&= convertToIsoString(item[column]);
+    return items;
+  },
+});
+
 /** Runs `{ name, text }` as a prepared statement, which Sequelize can't do, and returns its rows. */
 export const createStatementRunner =
   (pool) =>
-  async ({ name, text, parameterNames }, parameters) => {
+  async ({ name, text, parameterNames, decodeRows }, parameters) => {
     const values = parameterNames?.map((parameterName) => parameters[parameterName]) ?? parameters;
-    return (await pool.query({ name, text, values })).rows;
+    const { rows } = await pool.query({ name, text, values });
+    return decodeRows ? decodeRows(rows) : rows;
   };
 
 /**

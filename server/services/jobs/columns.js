@@ -5,6 +5,8 @@ export const LISTING_COLUMNS = `
   j."windowStart", j."windowEnd", j."signerCount", j."witnessCount", j.language, j."budgetCents", j.status,
   j."offerCount", j."createdAt"`;
 
+export const LISTING_INSTANT_COLUMNS = ['windowStart', 'windowEnd', 'createdAt'];
+
 export const SUMMARY_COLUMNS = `${LISTING_COLUMNS},
   j.address, j."acceptedOfferId", j."notaryId", j."priceCents", j."appointmentAt", j."estimatedArrivalAt",
   j."proposedAppointmentAt", j."proposedBy", j."nextReminderAt", j."isPaymentDue", j."isReviewed", j."escalatedAt",

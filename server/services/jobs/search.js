@@ -1,6 +1,6 @@
-import { defineStatement } from '../../database/statements.js';
+import { defineJsonStatement } from '../../database/statements.js';
 import { runSearch, selectNearest, selectNewest } from '../geocoding/areaSearch.js';
-import { LISTING_COLUMNS, OFFER_COLUMNS } from './columns.js';
+import { LISTING_COLUMNS, LISTING_INSTANT_COLUMNS, OFFER_COLUMNS } from './columns.js';
 
 const LISTED_JOBS = `
   SELECT ${LISTING_COLUMNS} FROM jobs j
@@ -12,11 +12,12 @@ const OWN_OFFER = `(SELECT to_json(offer) FROM (
   WHERE o."notaryId" = $viewerId AND o."jobId" = j.id AND o.status = 'pending') offer)`;
 
 const defineSearch = (name, jobs) => ({
-  nearest: defineStatement(
+  nearest: defineJsonStatement(
     `list-nearest-${name}`,
     `SELECT j.*, ${OWN_OFFER} AS "ownOffer" FROM (${selectNearest(jobs, 'job_centroids')}) j ORDER BY "sortKey", id`,
+    LISTING_INSTANT_COLUMNS,
   ),
-  newest: defineStatement(`list-newest-${name}`, selectNewest(jobs)),
+  newest: defineJsonStatement(`list-newest-${name}`, selectNewest(jobs), LISTING_INSTANT_COLUMNS),
 });
 
 // Separate statements, because a plan that is reused can't apply an optional filter in the index.

@@ -1,23 +1,29 @@
 import { connectDatabase } from '@embossa/server/database/connect.js';
-import { defineStatement } from '@embossa/server/database/statements.js';
+import { defineJsonStatement, defineStatement } from '@embossa/server/database/statements.js';
 import { authenticateToken } from '@embossa/server/services/accounts/sessions.js';
 import { createClient, createNotary } from '../../support/actors.js';
 import { setUpServer } from '../../support/serverSuite.js';
 
 const server = setUpServer();
 
-const ECHO_INSTANT = defineStatement('echo-instant', 'SELECT $instant::timestamptz AS instant');
+const ECHO_SQL = 'SELECT $instant::timestamptz AS instant';
+const ECHO_INSTANT = defineStatement('echo-instant', ECHO_SQL);
 
-test.each([
-  ['2027-02-02T16:00:00Z', '2027-02-02T16:00:00.000Z'],
-  ['2027-02-02T16:00:00.5Z', '2027-02-02T16:00:00.500Z'],
-  ['2027-02-02T16:00:00.007Z', '2027-02-02T16:00:00.007Z'],
-  ['2027-02-02T16:00:00.123456Z', '2027-02-02T16:00:00.123Z'],
-  ['2027-12-31T22:30:00-06:00', '2028-01-01T04:30:00.000Z'],
-])('a statement returns the instant %s as %s', async (instant, expected) => {
-  expect(await server.context.runStatement(ECHO_INSTANT, { instant })).toEqual([
-    { instant: expected },
-  ]);
+describe.each([
+  ['a statement', ECHO_INSTANT],
+  ['a JSON statement', defineJsonStatement('echo-json-instant', ECHO_SQL, ['instant'])],
+])('%s', (description, statement) => {
+  test.each([
+    ['2027-02-02T16:00:00Z', '2027-02-02T16:00:00.000Z'],
+    ['2027-02-02T16:00:00.5Z', '2027-02-02T16:00:00.500Z'],
+    ['2027-02-02T16:00:00.007Z', '2027-02-02T16:00:00.007Z'],
+    ['2027-02-02T16:00:00.123456Z', '2027-02-02T16:00:00.123Z'],
+    ['2027-12-31T22:30:00-06:00', '2028-01-01T04:30:00.000Z'],
+  ])('returns the instant %s as %s', async (instant, expected) => {
+    expect(await server.context.runStatement(statement, { instant })).toEqual([
+      { instant: expected },
+    ]);
+  });
 });
 
 test("instants are in UTC whatever the connection's time zone and date style", async () => {
