@@ -16,11 +16,16 @@ export function buildEnqueueSql(name, payloadSql) {
 }
 
 /** Queues a task of tasks/taskList.js once for each payload. They commit or roll back with `tx`. */
-export const enqueueTasks = ({ sequelize, transaction }, name, payloads) =>
-  sequelize.query(`SELECT FROM json_array_elements($1) item, ${buildEnqueueSql(name, 'item')}`, {
-    bind: [JSON.stringify(payloads)],
-    transaction,
-  });
+export async function enqueueTasks({ sequelize, transaction }, name, payloads) {
+  if (payloads.length === 0) return;
+  await sequelize.query(
+    `SELECT FROM json_array_elements($1) item, ${buildEnqueueSql(name, 'item')}`,
+    {
+      bind: [JSON.stringify(payloads)],
+      transaction,
+    },
+  );
+}
 
 export const enqueueTask = (tx, name, payload) => enqueueTasks(tx, name, [payload]);
 

@@ -7,10 +7,6 @@ import { findAccountIdToRetain } from './unpaidEarnings.js';
 
 const DELETED_USER_NAME = 'Deleted account';
 
-// The socket adapter stores a long message while it passes between processes.
-const DELETE_STORED_EVENTS =
-  "DELETE FROM socket_io_attachments WHERE position(convert_to($1, 'UTF8') IN payload) > 0";
-
 // These still matter to their recipients, so they lose the name and the typed document type
 // instead of being deleted.
 const ANONYMIZED_NOTIFICATIONS = {
@@ -64,7 +60,7 @@ async function eraseNotaryData(tx, account) {
 
 /** Removes the personal data of the locked `account`. Amounts and dates stay for accounting. */
 export async function eraseAccount(tx, account) {
-  const { clock, models, sequelize, transaction } = tx;
+  const { clock, models, transaction } = tx;
   const { id } = account;
   const jobs = await lockJobs(tx, buildPartyFilter(account));
   const jobIds = jobs.map((job) => job.id);
@@ -72,7 +68,6 @@ export async function eraseAccount(tx, account) {
 
   await eraseUndisputedContent(tx, account, jobs);
   await eraseNotifications(tx, account, jobIds);
-  await sequelize.query(DELETE_STORED_EVENTS, { bind: [id], transaction });
   await models.Review.update({ comment: null }, { where: { jobId: jobIds }, transaction });
   await (account.role === 'client'
     ? eraseClientData(tx, account, jobIds)

@@ -6,6 +6,7 @@ import {
   isActionAllowed,
   JOB_ACTIONS,
 } from '@embossa/domain/lifecycle.js';
+import { saveRows } from '../../database/saveRows.js';
 import { runTransaction } from '../../database/transactions.js';
 import { ConflictError, ForbiddenError, NotFoundError } from '../../errors.js';
 import { notifyParties } from '../notifications/parties.js';
@@ -61,27 +62,45 @@ export const buildJobStatusEvent = ({ id, status, clientId, notaryId }) => ({
 
 export const emitJobChange = (tx, job) => tx.emitEvent(buildJobStatusEvent(job));
 
-/**
- * The only way a job changes status. Applies `changes` and the transition of `action` to the locked
- * `job`, stores the timeline event with its `data` and `note`, and tells the parties.
- */
-export async function applyAction(tx, job, actor, action, { changes, data = {}, note } = {}) {
-  const { clock, models, transaction } = tx;
-  const { to: status, event: type } = JOB_ACTIONS[action];
-  const now = clock.now();
-
+function transitionJob(job, status, changes, now) {
   job.set({ ...changes });
   if (status) job.set({ status, proposedAppointmentAt: null, proposedBy: null });
   if (ENDED_STATUSES.includes(status)) job.endedAt ??= now;
   if (SCHEDULE_FIELDS.some((field) => job.changed(field)))
     job.nextReminderAt = getNextReminderTime(job, now);
-  await job.save({ transaction });
-
-  const createdAt = ENDED_STATUSES.includes(status) ? job.endedAt : now;
-  await models.JobEvent.create(
-    { jobId: job.id, type, actorId: actor.id, actorRole: actor.role, data, note, createdAt },
-    { transaction },
-  );
-  emitJobChange(tx, job);
-  await notifyParties(tx, job, { type, actor, data });
 }
+
+/**
+ * The only way a job changes status. For each `{ job, changes?, data?, note? }`, applies `changes` and
+ * the transition of `action` to the locked job, stores the timeline event, and tells the parties.
+ */
+export async function applyActions(tx, updates, actor, action) {
+  const { clock, models, transaction } = tx;
+  const { to: status, event: type } = JOB_ACTIONS[action];
+  const now = clock.now();
+
+  for (const { job, changes } of updates) {
+    transitionJob(job, status, changes, now);
+    emitJobChange(tx, job);
+  }
+  await saveRows(
+    tx,
+    models.Job,
+    updates.map(({ job }) => job),
+  );
+
+  const timelineEvents = updates.map(({ job, data = {}, note }) => ({
+    jobId: job.id,
+    type,
+    actorId: actor.id,
+    actorRole: actor.role,
+    data,
+    note,
+    createdAt: ENDED_STATUSES.includes(status) ? job.endedAt : now,
+  }));
+  await models.JobEvent.bulkCreate(timelineEvents, { returning: false, transaction });
+  await notifyParties(tx, updates, { type, actor });
+}
+
+export const applyAction = (tx, job, actor, action, details) =>
+  applyActions(tx, [{ job, ...details }], actor, action);

@@ -2,22 +2,28 @@ import { calculateRefund, getPartyCancelReason } from '@embossa/domain/cancellat
 import { formatMoney } from '@embossa/domain/money.js';
 import { ConflictError } from '../../errors.js';
 import { declineOffers } from '../offers/decline.js';
-import { abandonAttempt } from '../payments/failures.js';
+import { abandonAttempts } from '../payments/failures.js';
 import { requestSettlement } from '../payments/settlementRequests.js';
-import { applyAction, runJobAction } from './actions.js';
+import { applyActions, runJobAction } from './actions.js';
 
-/** Ends the locked `job` as Cancelled, and unwinds its offers and its money. */
-export async function applyCancellation(tx, job, actor, action, { cancelReason, note }) {
-  const refund = calculateRefund(job, cancelReason);
-  await declineOffers(tx, job, 'job_ended');
-  await abandonAttempt(tx, { jobId: job.id }, 'unavailable');
-  await applyAction(tx, job, actor, action, {
+/** Ends each locked `{ job, cancelReason, note? }` as Cancelled, and unwinds its offers and its money. */
+export async function applyCancellations(tx, cancellations, actor, action) {
+  const jobs = cancellations.map(({ job }) => job);
+  const updates = cancellations.map(({ job, cancelReason, note }) => ({
+    job,
     changes: { cancelReason, isPaymentDue: false },
-    data: { cancelReason, ...refund },
+    data: { cancelReason, ...calculateRefund(job, cancelReason) },
     note,
-  });
-  await requestSettlement(tx, job, refund);
+  }));
+  await declineOffers(tx, jobs, 'job_ended');
+  await abandonAttempts(tx, { jobId: jobs.map(({ id }) => id) }, 'unavailable');
+  await applyActions(tx, updates, actor, action);
+  for (const { job, data } of updates)
+    if (job.acceptedOfferId) await requestSettlement(tx, job, data);
 }
+
+export const applyCancellation = (tx, job, actor, action, details) =>
+  applyCancellations(tx, [{ job, ...details }], actor, action);
 
 /** `expectedRefundCents` is the refund that the user confirmed, in case a deadline passed since. */
 export const cancelJob = (context, user, jobId, { reason, expectedRefundCents }) =>

@@ -49,7 +49,7 @@ export async function readJobDetail(context, user, jobId) {
   const findDetail = async () => (await context.runStatement(FIND_DETAIL, [jobId, user?.id]))[0];
   let job = await findDetail();
   if (job && isExpiryDue(job, context.clock.now())) {
-    await applyExpiry(context, jobId);
+    await applyExpiry(context, [jobId]);
     job = await findDetail();
   }
   if (!job || !isVisibleTo(job, user)) throw new NotFoundError('job');

@@ -13,9 +13,10 @@ export const editJob = (context, user, jobId, input) =>
     if (changesWindow(changedFields))
       assertValidWindow({ ...edited, publishedStart: job.windowStart }, tx.clock.now());
 
-    const declinedCount = invalidatesOffers(changedFields)
-      ? await declineOffers(tx, job, 'job_edited')
-      : 0;
+    const [declined] = invalidatesOffers(changedFields)
+      ? await declineOffers(tx, [job], 'job_edited')
+      : [];
+    const declinedCount = declined?.notaryIds.length ?? 0;
     await applyAction(tx, job, user, 'edit', {
       changes: { ...changes, offerCount: job.offerCount - declinedCount },
       data: { declinedCount },

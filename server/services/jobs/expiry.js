@@ -1,8 +1,8 @@
 import { Op } from 'sequelize';
 import { runTransaction } from '../../database/transactions.js';
-import { declineOffers, declineOffersOnOpenJob } from '../offers/decline.js';
+import { declineOffers, declineOffersOnOpenJobs } from '../offers/decline.js';
 import { processEach } from '../queue.js';
-import { applyAction, canTakeAction, lockJob, SYSTEM } from './actions.js';
+import { applyActions, canTakeAction, lockJobs, SYSTEM } from './actions.js';
 
 const LIST_ALL_DUE = {
   name: 'list-jobs-due-to-expire',
@@ -20,27 +20,29 @@ const LIST_USER_DUE = {
     UNION SELECT "jobId" FROM offers WHERE "notaryId" = $2 AND status = 'pending' AND "proposedStart" <= $1`,
 };
 
-/** Stores the expiry of a job past its windowEnd, or declines its offers whose start has passed. */
-export const applyExpiry = (context, jobId) =>
+/** Stores the expiry of the jobs past their windowEnd, and declines offers whose start has passed. */
+export const applyExpiry = (context, jobIds) =>
   runTransaction(context, async (tx) => {
-    const job = await lockJob(tx, jobId);
-    if (canTakeAction(tx, job, SYSTEM, 'expire')) {
-      await declineOffers(tx, job, 'job_ended');
-      await applyAction(tx, job, SYSTEM, 'expire', { changes: { endedAt: job.windowEnd } });
-    } else {
-      await declineOffersOnOpenJob(tx, job, 'start_passed', {
-        proposedStart: { [Op.lte]: tx.clock.now() },
-      });
-    }
+    const jobs = await lockJobs(tx, { id: jobIds });
+    const expiredJobs = jobs.filter((job) => canTakeAction(tx, job, SYSTEM, 'expire'));
+    const updates = expiredJobs.map((job) => ({ job, changes: { endedAt: job.windowEnd } }));
+    await declineOffers(tx, expiredJobs, 'job_ended');
+    await applyActions(tx, updates, SYSTEM, 'expire');
+
+    const openJobs = jobs.filter(({ status }) => status === 'open');
+    await declineOffersOnOpenJobs(tx, openJobs, 'start_passed', {
+      proposedStart: { [Op.lte]: tx.clock.now() },
+    });
   });
 
 export async function expireDueJobs(context) {
   const jobs = await context.runStatement(LIST_ALL_DUE, [context.clock.now()]);
-  await processEach(context, jobs, ({ id }) => applyExpiry(context, id));
+  await processEach(context, jobs, ({ id }) => applyExpiry(context, [id]));
 }
 
 /** Called before a user's lists are read, so that they don't lag behind the sweep. */
 export async function expireUserJobs(context, user) {
-  for (const { id } of await context.runStatement(LIST_USER_DUE, [context.clock.now(), user.id]))
-    await applyExpiry(context, id);
+  const jobs = await context.runStatement(LIST_USER_DUE, [context.clock.now(), user.id]);
+  const jobIds = jobs.map(({ id }) => id);
+  if (jobIds.length > 0) await applyExpiry(context, jobIds);
 }

@@ -13,7 +13,7 @@ async function sendReminder(tx, jobId) {
   if (!job.nextReminderAt || !hasPassed(job.nextReminderAt, now)) return;
 
   const type = getDueReminderType(job, now);
-  if (type) await notifyParties(tx, job, { type, actor: SYSTEM });
+  if (type) await notifyParties(tx, [{ job }], { type, actor: SYSTEM });
   const nextReminderAt = job.status === 'open' ? null : getNextReminderTime(job, now);
   await job.update({ nextReminderAt }, { transaction: tx.transaction });
 }

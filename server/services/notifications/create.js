@@ -37,5 +37,5 @@ export async function createNotifications(tx, items, { alertTask = 'deliverAlert
     });
 
   const urgentIds = groups.filter(({ isUrgent }) => isUrgent).flatMap(({ ids }) => ids);
-  if (urgentIds.length > 0) await enqueueTasks(tx, alertTask, buildAlertPayloads(urgentIds));
+  await enqueueTasks(tx, alertTask, buildAlertPayloads(urgentIds));
 }

@@ -1,33 +1,26 @@
 import { DECLINE_REASON_LABELS } from '@embossa/domain/catalog.js';
-import { applyAction, SYSTEM } from '../jobs/actions.js';
+import { applyActions, SYSTEM } from '../jobs/actions.js';
 import { createNotifications } from '../notifications/create.js';
-import { abandonAttempt } from '../payments/failures.js';
+import { buildOfferCountUpdate, closeOffers } from './close.js';
 
-/** Declines the locked job's pending offers that match `where`, and returns how many. */
-export async function declineOffers(tx, job, declineReason, where) {
-  const [count, offers] = await tx.models.Offer.update(
-    { status: 'declined', declineReason },
-    {
-      where: { ...where, jobId: job.id, status: 'pending' },
-      returning: true,
-      transaction: tx.transaction,
-    },
+/** Declines pending offers as closeOffers does, and tells their notaries. */
+export async function declineOffers(tx, jobs, declineReason, where) {
+  const results = await closeOffers(tx, jobs, { status: 'declined', declineReason }, where);
+  await createNotifications(
+    tx,
+    results.map(({ job, notaryIds }) => ({
+      userIds: notaryIds,
+      jobId: job.id,
+      type: 'offer_declined',
+      title: `Your offer on ${job.documentType} in ${job.city} has closed`,
+      body: DECLINE_REASON_LABELS[declineReason],
+    })),
   );
-  if (count === 0) return 0;
-
-  await abandonAttempt(tx, { jobId: job.id, offerId: offers.map(({ id }) => id) }, 'unavailable');
-  const title = `Your offer on ${job.documentType} in ${job.city} has closed`;
-  const body = DECLINE_REASON_LABELS[declineReason];
-  const userIds = offers.map(({ notaryId }) => notaryId);
-  await createNotifications(tx, [{ userIds, jobId: job.id, type: 'offer_declined', title, body }]);
-  return count;
+  return results;
 }
 
-/** Like declineOffers, for a job that stays Open: its offerCount and timeline are updated too. */
-export async function declineOffersOnOpenJob(tx, job, declineReason, where) {
-  const count = await declineOffers(tx, job, declineReason, where);
-  if (count > 0)
-    await applyAction(tx, job, SYSTEM, 'declineOffer', {
-      changes: { offerCount: job.offerCount - count },
-    });
+/** Like declineOffers, for jobs that stay Open: their offerCount and timeline are updated too. */
+export async function declineOffersOnOpenJobs(tx, jobs, declineReason, where) {
+  const results = await declineOffers(tx, jobs, declineReason, where);
+  await applyActions(tx, results.map(buildOfferCountUpdate), SYSTEM, 'declineOffer');
 }

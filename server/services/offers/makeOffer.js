@@ -64,7 +64,7 @@ async function resolveOffice({ transaction }, profile, officeAddress) {
 
 export async function makeOffer(context, user, jobId, input) {
   // The notary's earlier offer must not count as pending once its start has passed.
-  await applyExpiry(context, jobId);
+  await applyExpiry(context, [jobId]);
   return runJobAction(context, user, jobId, 'makeOffer', async (tx, job) => {
     const { clock, models, transaction } = tx;
     const { priceCents, travelCents, proposedStart, message, officeAddress } = input;

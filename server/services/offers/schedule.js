@@ -31,7 +31,7 @@ export async function scheduleJob(tx, job, offer, payment) {
   const { clock, models, transaction } = tx;
   const { id: acceptedOfferId, notaryId, priceCents, proposedStart: appointmentAt } = offer;
   await offer.update({ status: 'accepted' }, { transaction });
-  await declineOffers(tx, job, 'other_accepted');
+  await declineOffers(tx, [job], 'other_accepted');
   await models.Chat.create({ jobId: job.id, lastActivityAt: clock.now() }, { transaction });
   await applyAction(tx, job, SYSTEM, 'schedule', {
     changes: { acceptedOfferId, notaryId, priceCents, appointmentAt },

@@ -1,7 +1,7 @@
 import { runTransaction } from '../../database/transactions.js';
 import { ConflictError, NotFoundError } from '../../errors.js';
-import { applyAction, assertActionAllowed, lockJob } from '../jobs/actions.js';
-import { abandonAttempt } from '../payments/failures.js';
+import { applyActions, assertActionAllowed, lockJob, lockJobs } from '../jobs/actions.js';
+import { buildOfferCountUpdate, closeOffers } from './close.js';
 
 /** Locks the offer's job, and returns both as they are under that lock. */
 export async function lockOffer(tx, offerId) {
@@ -12,12 +12,9 @@ export async function lockOffer(tx, offerId) {
   return { job, offer: await offer.reload({ transaction }) };
 }
 
-async function applyWithdrawal(tx, notary, { job, offer }) {
-  await offer.update({ status: 'withdrawn' }, { transaction: tx.transaction });
-  await abandonAttempt(tx, { jobId: job.id, offerId: offer.id }, 'unavailable');
-  await applyAction(tx, job, notary, 'withdrawOffer', {
-    changes: { offerCount: job.offerCount - 1 },
-  });
+async function applyWithdrawals(tx, notary, jobs) {
+  const results = await closeOffers(tx, jobs, { status: 'withdrawn' }, { notaryId: notary.id });
+  await applyActions(tx, results.map(buildOfferCountUpdate), notary, 'withdrawOffer');
 }
 
 export const withdrawOffer = (context, user, offerId) =>
@@ -27,18 +24,15 @@ export const withdrawOffer = (context, user, offerId) =>
     if (offer.status !== 'pending')
       throw new ConflictError('wrong_state', `This offer is already ${offer.status}.`);
     assertActionAllowed(tx, job, user, 'withdrawOffer');
-    await applyWithdrawal(tx, user, { job, offer });
-    return offer;
+    await applyWithdrawals(tx, user, [job]);
+    return offer.reload({ transaction: tx.transaction });
   });
 
 export async function withdrawAllOffers(tx, notary) {
-  const { models, transaction } = tx;
-  for (const { id } of await models.Offer.findAll({
+  const offers = await tx.models.Offer.findAll({
+    attributes: ['jobId'],
     where: { notaryId: notary.id, status: 'pending' },
-    order: ['jobId'],
-    transaction,
-  })) {
-    const locked = await lockOffer(tx, id);
-    if (locked.offer.status === 'pending') await applyWithdrawal(tx, notary, locked);
-  }
+    transaction: tx.transaction,
+  });
+  await applyWithdrawals(tx, notary, await lockJobs(tx, { id: offers.map(({ jobId }) => jobId) }));
 }

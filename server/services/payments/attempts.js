@@ -3,14 +3,14 @@ import { PAYMENT_ATTEMPT_TTL_MINUTES } from '@embossa/domain/limits.js';
 import { applyAction, canTakeAction, emitJobChange, SYSTEM } from '../jobs/actions.js';
 import { notifyParties } from '../notifications/parties.js';
 import { findBookingError, scheduleJob } from '../offers/schedule.js';
-import { failPayment } from './failures.js';
+import { failPayments } from './failures.js';
 import { buildHeldColumns } from './holds.js';
 import { commitResult, postponeReconciliation } from './results.js';
 
 const POLL_INTERVAL_MINUTES = 0.5;
 
 async function failAttempt(tx, payment, job, failureReason) {
-  await failPayment(tx, payment, failureReason);
+  await failPayments(tx, [payment], failureReason);
   emitJobChange(tx, job);
 }
 
@@ -35,7 +35,7 @@ async function applyApproval(tx, payment, job, hold) {
 
   const offer = await tx.models.Offer.findByPk(payment.offerId, { transaction: tx.transaction });
   if (!canTakeAction(tx, job, SYSTEM, 'schedule') || (await findBookingError(tx, job, offer))) {
-    await notifyParties(tx, job, { type: 'hold_released', actor: SYSTEM });
+    await notifyParties(tx, [{ job }], { type: 'hold_released', actor: SYSTEM });
     return failAttempt(tx, payment, job, 'unavailable');
   }
   await payment.update(buildHeldColumns(hold), { transaction: tx.transaction });

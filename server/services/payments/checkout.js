@@ -4,7 +4,7 @@ import { NotFoundError } from '../../errors.js';
 import { assertActionAllowed } from '../jobs/actions.js';
 import { findBookingError } from '../offers/schedule.js';
 import { lockOffer } from '../offers/withdraw.js';
-import { abandonAttempt } from './failures.js';
+import { abandonAttempts } from './failures.js';
 import { ensureIntent } from './holds.js';
 import { reconcilePayment } from './reconcile.js';
 
@@ -33,7 +33,7 @@ async function createAttempt(tx, user, offerId) {
   const bookingError = !isAccepted && (await findBookingError(tx, job, offer));
   if (bookingError) throw bookingError;
 
-  await abandonAttempt(tx, { jobId: job.id }, 'replaced');
+  await abandonAttempts(tx, { jobId: job.id }, 'replaced');
   const now = clock.now();
   return models.Payment.create(
     {

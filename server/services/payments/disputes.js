@@ -1,7 +1,7 @@
 import { Op } from 'sequelize';
 import { applyAction, OPERATOR, runJobAction } from '../jobs/actions.js';
 import { notifyOperator } from '../queue.js';
-import { abandonAttempt } from './failures.js';
+import { abandonAttempts } from './failures.js';
 import { findFundedPayment, requestSettlement } from './settlementRequests.js';
 
 export const disputeJob = (context, user, jobId, { reason }) =>
@@ -30,6 +30,6 @@ export const resolveDispute = (context, jobId, disputeStatus) =>
     );
     if (!isRefunded) return;
     await models.Payout.destroy({ where: { jobId, status: 'pending' }, transaction });
-    await abandonAttempt(tx, { jobId }, 'unavailable');
+    await abandonAttempts(tx, { jobId }, 'unavailable');
     await requestSettlement(tx, job, { refundedCents });
   });

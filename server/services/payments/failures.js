@@ -1,22 +1,26 @@
+import { saveRows } from '../../database/saveRows.js';
 import { applyAction, SYSTEM } from '../jobs/actions.js';
-import { enqueueTask, notifyOperator } from '../queue.js';
+import { enqueueTasks, notifyOperator } from '../queue.js';
 
-/** Marks `payment` failed. Reconciliation then releases whatever the provider holds for it. */
-export async function failPayment(tx, payment, failureReason) {
-  await payment.update(
-    { status: 'failed', failureReason, reconcileAt: tx.clock.now() },
-    { transaction: tx.transaction },
+/** Marks `payments` failed. Reconciliation then releases whatever the provider holds for them. */
+export async function failPayments(tx, payments, failureReason) {
+  for (const payment of payments)
+    payment.set({ status: 'failed', failureReason, reconcileAt: tx.clock.now() });
+  await saveRows(tx, tx.models.Payment, payments);
+  await enqueueTasks(
+    tx,
+    'reconcilePayment',
+    payments.map(({ id }) => ({ paymentId: id })),
   );
-  await enqueueTask(tx, 'reconcilePayment', { paymentId: payment.id });
 }
 
-/** Fails the pending attempt that matches `where`, if there is one. Its job must be locked. */
-export async function abandonAttempt(tx, where, failureReason) {
-  const attempt = await tx.models.Payment.findOne({
+/** Fails the pending attempts that match `where`. Their jobs must be locked. */
+export async function abandonAttempts(tx, where, failureReason) {
+  const attempts = await tx.models.Payment.findAll({
     where: { ...where, status: 'pending' },
     transaction: tx.transaction,
   });
-  if (attempt) await failPayment(tx, attempt, failureReason);
+  await failPayments(tx, attempts, failureReason);
 }
 
 /** Asks the client of the locked `job` to pay again. Unpaid finished work concerns the operator too. */

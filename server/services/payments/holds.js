@@ -1,7 +1,7 @@
 import { addHours, hasPassed, isBefore, toMillis } from '@embossa/domain/instants.js';
 import { HOLD_RENEWAL_LEAD_HOURS } from '@embossa/domain/limits.js';
 import { getProviderReturnUrl, PaymentProviderError } from '../../providers/payments.js';
-import { failPayment, requestPaymentAgain } from './failures.js';
+import { failPayments, requestPaymentAgain } from './failures.js';
 import { commitResult } from './results.js';
 
 export const buildHeldColumns = (hold) => ({
@@ -41,7 +41,7 @@ export async function renewHold(context, payment) {
     if (hold?.status === 'held' && isBefore(current.holdExpiresAt, hold.expiresAt)) {
       await current.update(buildHeldColumns(hold), { transaction: tx.transaction });
     } else {
-      await failPayment(tx, current, 'lapsed');
+      await failPayments(tx, [current], 'lapsed');
       await requestPaymentAgain(tx, job);
     }
   });

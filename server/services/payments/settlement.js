@@ -4,7 +4,7 @@ import { CAPTURE_RETRY_HOURS } from '@embossa/domain/limits.js';
 import { PaymentProviderError } from '../../providers/payments.js';
 import { emitJobChange } from '../jobs/actions.js';
 import { notifyOperator } from '../queue.js';
-import { failPayment, requestPaymentAgain } from './failures.js';
+import { failPayments, requestPaymentAgain } from './failures.js';
 import { commitResult, postponeReconciliation } from './results.js';
 
 const CAPTURE_RETRY_INTERVAL_MINUTES = 1;
@@ -74,7 +74,7 @@ async function recordSettlement(tx, payment, job) {
 
 // An uncollected cancellation fee is written off. A completed job must be paid again.
 async function recordCaptureFailure(tx, payment, job) {
-  await failPayment(tx, payment, 'capture_failed');
+  await failPayments(tx, [payment], 'capture_failed');
   if (job.status === 'completed') await requestPaymentAgain(tx, job);
   else await notifyOperator(tx, 'A cancellation fee could not be captured', `job ${job.id}`);
 }

@@ -4,7 +4,7 @@ import { runTransaction } from '../../database/transactions.js';
 import { FieldError, NotFoundError } from '../../errors.js';
 import { applyAction, canTakeAction, lockJobs } from '../jobs/actions.js';
 import { applyCancellation } from '../jobs/cancel.js';
-import { declineOffersOnOpenJob } from '../offers/decline.js';
+import { declineOffersOnOpenJobs } from '../offers/decline.js';
 import { notifyOperator } from '../queue.js';
 
 async function endJobOnBlock(tx, job, user) {
@@ -32,10 +32,11 @@ export const blockUser = (context, user, { userId: blockedId, cancelBookedJobs }
 
     const [clientId, notaryId] =
       user.role === 'client' ? [user.id, blockedId] : [blockedId, user.id];
-    for (const job of await lockJobs(tx, { clientId, status: ['open', ...BOOKED_STATUSES] })) {
-      if (job.status === 'open') await declineOffersOnOpenJob(tx, job, 'unavailable', { notaryId });
-      else if (cancelBookedJobs && job.notaryId === notaryId) await endJobOnBlock(tx, job, user);
-    }
+    const jobs = await lockJobs(tx, { clientId, status: ['open', ...BOOKED_STATUSES] });
+    const openJobs = jobs.filter(({ status }) => status === 'open');
+    await declineOffersOnOpenJobs(tx, openJobs, 'unavailable', { notaryId });
+    for (const job of jobs)
+      if (cancelBookedJobs && job.notaryId === notaryId) await endJobOnBlock(tx, job, user);
   });
 
 export async function unblockUser({ models }, user, blockedId) {

@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { API_ROUTES } from '@embossa/server/routes/index.js';
 import { sendMessage } from '@embossa/server/services/chat/send.js';
-import { jest } from '@jest/globals';
-import pg from 'pg';
 import { createClient, readBody } from '../../support/actors.js';
+import { countQueries } from '../../support/countQueries.js';
 import { addCredential, addDocument } from '../../support/files.js';
 import {
   createCompletedJob,
@@ -79,26 +78,17 @@ async function addRows(rowNumber) {
   await readBody(notary.post('/me/blocks', { userId: (await createClient(server)).id }));
 }
 
-// The socket adapter's queries, and the settings of a new connection, don't belong to a request.
-const isBackgroundQuery = ([query]) =>
-  /pg_notify|socket_io_attachments|^\s*SET /m.test(query.text ?? query);
-
-async function countQueries({ viewer, path, idKey, query }) {
-  const querySpy = jest.spyOn(pg.Client.prototype, 'query');
-  try {
-    await readBody(fixture[viewer].get(path.replace(':id', fixture[idKey]?.id)).query(query));
-    return querySpy.mock.calls.filter((call) => !isBackgroundQuery(call)).length;
-  } finally {
-    querySpy.mockRestore();
-  }
-}
+const countReadQueries = ({ viewer, path, idKey, query }) =>
+  countQueries(() =>
+    readBody(fixture[viewer].get(path.replace(':id', fixture[idKey]?.id)).query(query)),
+  );
 
 beforeAll(async () => {
   server = await startTestServer();
   const { client, notary, job } = await createScheduledJob(server);
   fixture = { client, notary, scheduledJob: job, openJob: await publishJob(client) };
   await addRows(1);
-  for (const read of READS) countsWithOneRow.set(read, await countQueries(read));
+  for (const read of READS) countsWithOneRow.set(read, await countReadQueries(read));
   for (const rowNumber of [2, 3, 4]) await addRows(rowNumber);
 });
 
@@ -106,7 +96,7 @@ afterAll(() => server.close());
 
 test.each(READS)('GET $path makes no more queries for a $viewer with more rows', async (read) => {
   expect(countsWithOneRow.get(read)).toBeGreaterThan(0);
-  expect(await countQueries(read)).toBe(countsWithOneRow.get(read));
+  expect(await countReadQueries(read)).toBe(countsWithOneRow.get(read));
 });
 
 test('every GET route that reads several rows is counted', () => {
