@@ -5,6 +5,7 @@ import { createSecurityMiddleware } from './middleware/security.js';
 import { createHealthRouter } from './routes/health.js';
 import { createPagesRouter } from './routes/pages.js';
 import { createApiRouter } from './routes/router.js';
+import { createSmsReceiptRouter } from './routes/smsReceipts.js';
 
 export function createApp(context, extraRouters) {
   const app = express();
@@ -14,6 +15,7 @@ export function createApp(context, extraRouters) {
   app.use(createRequestLogger(context.logger));
   app.use(createSecurityMiddleware(context), extraRouters);
   app.use('/api', createApiRouter(context));
+  app.use(createSmsReceiptRouter(context));
   app.use(createPagesRouter(context));
   app.use(handleUnknownRoute);
   app.use(handleError);

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 const GATEWAY_TIMEOUT_MS = 10_000;
 
 // The GSM 03.38 default alphabet and its extension table.
@@ -10,15 +12,15 @@ const encodeUtf16 = (text) =>
 const GSM_ALPHABET = { coding: 0, dataCoding: 0, encodeText: encodeURIComponent };
 const UCS2_ALPHABET = { coding: 2, dataCoding: 8, encodeText: encodeUtf16 };
 
-function buildUrl(urlTemplate, { to, text }) {
+function buildUrl(urlTemplate, { id = randomUUID(), to, text }) {
   const canSelectAlphabet = /\{(coding|dataCoding)\}/.test(urlTemplate);
   const { encodeText, ...codings } =
     canSelectAlphabet && !GSM_TEXT.test(text) ? UCS2_ALPHABET : GSM_ALPHABET;
-  const values = { ...codings, to: encodeURIComponent(to), text: encodeText(text) };
-  return urlTemplate.replace(/\{(to|text|coding|dataCoding)\}/g, (_, name) => values[name]);
+  const values = { ...codings, id, to: encodeURIComponent(to), text: encodeText(text) };
+  return urlTemplate.replace(/\{(id|to|text|coding|dataCoding)\}/g, (_, name) => values[name]);
 }
 
-/** The SMS interface: `send({ to, text })` resolves once the gateway accepts the message. */
+/** The SMS interface: `send({ id?, to, text })` resolves once the gateway accepts the message. */
 export const createSmsGateway = (urlTemplate) => ({
   async send(message) {
     const response = await fetch(buildUrl(urlTemplate, message), {

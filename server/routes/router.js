@@ -10,7 +10,7 @@ import { consumeRateLimit } from '../services/rateLimits.js';
 import { API_ROUTES } from './index.js';
 import { buildOpenApiDocument } from './openapi.js';
 
-function parsePathId(text) {
+export function parsePathId(text) {
   const { data: id } = idField.safeParse(text);
   if (!id) throw new NotFoundError('page');
   return id;

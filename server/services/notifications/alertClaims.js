@@ -44,7 +44,8 @@ const CLAIM_SENDABLE = `
 
 const MARK_SENT = defineStatement(
   'mark-alert-sent',
-  'UPDATE notifications SET "alertSentAt" = $now WHERE id = $id',
+  `UPDATE notifications SET "alertSentAt" = $now, "alertChannel" = $alertChannel
+   WHERE id = $id AND "alertSentAt" IS NULL`,
 );
 
 /** Returns the `{ id, userId }` of each notification whose alert is unsent and within the limits. */
@@ -71,5 +72,5 @@ export const claimAlerts = (context, notifications) =>
 export const releaseAlertClaim = ({ models }, id) =>
   models.Notification.update({ alertChannel: null }, { where: { id, alertSentAt: null } });
 
-export const markAlertSent = ({ clock, runStatement }, id) =>
-  runStatement(MARK_SENT, { id, now: clock.now() });
+export const markAlertSent = ({ clock, runStatement }, { id, alertChannel }) =>
+  runStatement(MARK_SENT, { id, alertChannel, now: clock.now() });

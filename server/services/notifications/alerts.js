@@ -11,9 +11,9 @@ import {
 const SEND_CONCURRENCY = 10;
 const MARK_RETRY_OPTIONS = { retries: 5, minTimeout: 100 };
 
-const sendAlert = ({ mail, sms }, { alertChannel, phone, email, title, body }) =>
+const sendAlert = ({ mail, sms }, { id, alertChannel, phone, email, title, body }) =>
   alertChannel === 'sms'
-    ? sms.send({ to: phone, text: `Embossa: ${title}. ${body}` })
+    ? sms.send({ id, to: phone, text: `Embossa: ${title}. ${body}` })
     : mail.send({
         to: email,
         subject: title,
@@ -28,7 +28,7 @@ async function deliverAlert(context, alert) {
     throw error;
   }
   // If this write failed, the task's next attempt would send the alert again.
-  await pRetry(() => markAlertSent(context, alert.id), MARK_RETRY_OPTIONS);
+  await pRetry(() => markAlertSent(context, alert), MARK_RETRY_OPTIONS);
 }
 
 async function listOfflineAlerts(context, notificationIds) {
@@ -42,7 +42,7 @@ async function listOfflineAlerts(context, notificationIds) {
 
 /**
  * Sends urgent notifications by SMS or mail to those who don't have the app in the foreground.
- * Neither takes an idempotency key, so a process killed during a send repeats it instead of losing it.
+ * An interrupted send is repeated, unless the SMS gateway's receipt has marked it sent meanwhile.
  */
 export async function deliverAlerts(context, { notificationIds }) {
   // Most of a fan-out is over its daily limit, so it is filtered before any lock is taken.

@@ -71,23 +71,31 @@ describe('a process killed while it commits', () => {
   });
 });
 
-describe('a process killed while it sends a text', () => {
+describe.each([
+  ['refuses', 503],
+  ['accepts', 202],
+])('a process killed while the gateway %s a text', (description, status) => {
   const deployment = setUpDeployment();
 
-  it('leaves the text for another process to send', async () => {
+  it('results in one text', async () => {
     const { smsGateway } = deployment;
     const killedProcess = await deployment.startProcess();
     const { job, parties } = await scheduleJob(createProxiedApi(deployment, [killedProcess]));
+    let nextProcess;
     const [client, notary] = parties;
     const isOnTheWayText = ({ text }) => text.includes('on the way');
     smsGateway.getStatus = async (query) => {
       if (!isOnTheWayText(query) || killedProcess.hasExited()) return 202;
       await killedProcess.stop('SIGKILL');
-      return 503;
+      nextProcess = await deployment.startProcess();
+      smsGateway.sendReceipt = createProxiedApi(deployment, [nextProcess]).sendSmsReceipt;
+      return status;
     };
 
     await notary.post(`/jobs/${job.id}/on-my-way`, { etaMinutes: 10 }).catch(() => {});
-    await waitUntil(killedProcess.hasExited);
+    await waitUntil(() => nextProcess);
+    await smsGateway.finishReceipts();
+    await nextProcess.stop('SIGTERM');
     await finishBackgroundWork(deployment);
 
     const texts = smsGateway.requests.map(({ query }) => query);

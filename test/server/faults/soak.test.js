@@ -6,8 +6,6 @@ import { runSoak } from '../../support/soak/runSoak.js';
 
 const JOB_COUNT = Number(process.env.SOAK_JOB_COUNT ?? 45);
 const TIMEOUT_MS = 180_000 + 2000 * JOB_COUNT;
-// Four workers, each sending ten at a time.
-const MAX_TEXTS_IN_FLIGHT = 40;
 
 const deployment = setUpDeployment();
 
@@ -107,17 +105,14 @@ describe(`${JOB_COUNT} jobs with servers killed, connections cut and providers f
     );
   });
 
-  it('repeat no more texts than can be in flight at the kills', async () => {
+  it('send no text twice', async () => {
     const sentIds = await listValues(
       'SELECT id FROM notifications WHERE "alertSentAt" IS NOT NULL',
     );
     const alerts = deployment.smsGateway.requests.filter(({ query }) =>
       query.text.startsWith('Embossa: '),
     );
-    const repeatCount = alerts.length - sentIds.length;
-    console.info(`${repeatCount} of ${sentIds.length} texts were repeated`);
-
-    expect(repeatCount).toBeLessThanOrEqual(soak.killCount * MAX_TEXTS_IN_FLIGHT);
+    expect(alerts.length).toBe(sentIds.length);
   });
 
   it('finish every queued task', async () => {

@@ -1,5 +1,6 @@
 import { announceJob } from '@embossa/server/services/notifications/announceJob.js';
 import { jest } from '@jest/globals';
+import supertest from 'supertest';
 import { setEmail } from '../../support/accounts.js';
 import { createClient, createNotary } from '../../support/actors.js';
 import { holdLock, IS_BLOCKED, terminateConnections } from '../../support/databaseFaults.js';
@@ -149,4 +150,12 @@ test('a repeated "On my way" is texted five times an hour at most', async () => 
 
   const texts = server.inbox.listMessages(client.phone);
   expect(texts.filter(({ text }) => text.includes('on the way'))).toHaveLength(5);
+});
+
+test.each([
+  ['0b1e6c1e-5c0a-4a57-9d0e-3f6a1f2b7c11', 200],
+  ['not-an-id', 404],
+  ['%00', 404],
+])('an SMS receipt for the unknown id %s gets %i', async (id, status) => {
+  expect((await supertest(server.url).get(`/sms-receipts/${id}`)).status).toBe(status);
 });

@@ -8,6 +8,9 @@ import { createTestDatabase } from '../testServer.js';
 import { startSmsGateway, startSmtpServer } from './gateways.js';
 import { PROJECT_DIRECTORY, startServerProcess } from './serverProcess.js';
 
+const PUBLIC_URL = 'https://embossa.example';
+const RECEIPT_URL = `${PUBLIC_URL}/sms-receipts/`;
+
 // pg reads these for whatever DATABASE_URL leaves out, such as the password.
 const POSTGRES_VARIABLES = Object.fromEntries(
   Object.entries(process.env).filter(([name]) => name.startsWith('PG')),
@@ -22,12 +25,12 @@ async function createDeployment() {
   const settings = {
     ...POSTGRES_VARIABLES,
     DATABASE_URL: databaseUrl,
-    PUBLIC_URL: 'https://embossa.example',
+    PUBLIC_URL,
     SECRET_KEY: randomBytes(32).toString('hex'),
     FILES_DIRECTORY: join(directory, 'files'),
     PAYMENT_PROVIDER: join(PROJECT_DIRECTORY, 'dev/standIns/payments/index.js'),
     SMTP_URL: smtpServer.url,
-    SMS_GATEWAY_URL: `${smsGateway.url}?to={to}&text={text}`,
+    SMS_GATEWAY_URL: `${smsGateway.url}?to={to}&text={text}&dlr-url=${encodeURIComponent(RECEIPT_URL)}{id}`,
     OPERATOR_NAME: 'Embossa Test LLC',
     OPERATOR_EMAIL: 'support@embossa.example',
     HOST: '127.0.0.1',

@@ -1,20 +1,34 @@
 import { once } from 'node:events';
 import http from 'node:http';
 import { text as readText } from 'node:stream/consumers';
+import pRetry from 'p-retry';
 import { SMTPServer } from 'smtp-server';
 
-/** An HTTP gateway that records each accepted request. `getStatus` chooses its answer. */
+const RECEIPT_RETRY_OPTIONS = { retries: 5, minTimeout: 500 };
+
+/** An HTTP gateway. `getStatus` chooses its answer, and `sendReceipt` follows each accepted request. */
 export async function startSmsGateway() {
-  const gateway = { requests: [], getStatus: () => 202 };
+  const gateway = { requests: [], getStatus: () => 202, sendReceipt() {} };
   const server = http.createServer(async (request, response) => {
     const query = Object.fromEntries(new URL(request.url, gateway.url).searchParams);
     const status = request.url.startsWith('/send?') ? await gateway.getStatus(query) : 200;
-    if (status < 300) gateway.requests.push({ url: request.url, query });
+    if (status < 300) {
+      // A real gateway also gives up on a receipt after its last retry.
+      const receipt = pRetry(() => gateway.sendReceipt(query), RECEIPT_RETRY_OPTIONS).catch(
+        () => {},
+      );
+      gateway.requests.push({ url: request.url, query, receipt });
+    }
     response.writeHead(status, { Location: '/login', Connection: 'close' }).end();
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return Object.assign(gateway, {
     url: `http://127.0.0.1:${server.address().port}/send`,
+    /** Waits for the pending receipts, and sends no more. */
+    async finishReceipts() {
+      await Promise.all(gateway.requests.map(({ receipt }) => receipt));
+      gateway.sendReceipt = () => {};
+    },
     close: () => once(server.close(), 'close'),
   });
 }

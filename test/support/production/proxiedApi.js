@@ -68,6 +68,7 @@ export function createProxiedApi({ smsGateway }, processes) {
       );
       return { ...user, token, ...createCaller(token) };
     },
+    sendSmsReceipt: (query) => buildRequest('get', new URL(query['dlr-url']).pathname).expect(200),
     /** Approves a page of the payment stand-in, whose URL is under PUBLIC_URL. */
     submitProviderPage: (url) =>
       buildRequest('post', new URL(url).pathname).type('form').send({ outcome: 'approve' }),

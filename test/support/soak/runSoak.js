@@ -43,11 +43,9 @@ export async function runSoak(deployment, jobCount) {
   const pairs = await Promise.all(Array.from({ length: CONCURRENCY }, () => signUpParties(api)));
   const records = [];
   const crashReports = [];
-  let killCount = 0;
 
   async function replaceProcess(processIndex) {
     const { stop, logs, errorLines } = processes[processIndex];
-    killCount += 1;
     // Only a process that ended before the signal has an exit code.
     if ((await stop('SIGKILL')) !== null)
       crashReports.push(logs.find(({ msg }) => msg === 'shutting down') ?? errorLines);
@@ -64,6 +62,7 @@ export async function runSoak(deployment, jobCount) {
     }
   }
 
+  deployment.smsGateway.sendReceipt = api.sendSmsReceipt;
   injectSmsFailures(deployment.smsGateway);
   // The pairs share one iterator, so each fault arrives while the other pairs are mid-job.
   const jobIndexes = Array(jobCount).keys();
@@ -76,5 +75,6 @@ export async function runSoak(deployment, jobCount) {
     }),
   );
   deployment.smsGateway.getStatus = () => 202;
-  return { records, processes, crashReports, killCount };
+  await deployment.smsGateway.finishReceipts();
+  return { records, processes, crashReports };
 }
