@@ -1,5 +1,5 @@
--- "alertChannel" is set before an alert is sent, and "alertSentAt" once the provider has accepted it.
-ALTER TABLE notifications ADD COLUMN "alertSentAt" timestamptz(3);
+-- A task claims an alert before sending it, and marks it sent once the provider has accepted it.
+ALTER TABLE notifications ADD COLUMN "alertClaimedAt" timestamptz(3), ADD COLUMN "alertSentAt" timestamptz(3);
 
 UPDATE notifications SET "alertSentAt" = "createdAt" WHERE "alertChannel" IS NOT NULL;
 

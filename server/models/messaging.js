@@ -40,6 +40,7 @@ export const defineMessagingModels = (defineModel) => ({
     title: TEXT,
     body: TEXT,
     alertChannel: TEXT,
+    alertClaimedAt: DATE,
     alertSentAt: DATE,
     readAt: DATE,
     createdAt: DATE,

@@ -1,3 +1,6 @@
+/** A task that has run for this long is taken to be abandoned. */
+export const TASK_LOCK_MINUTES = 2;
+
 // Retries back off exponentially: 25 attempts span about 4 days. A lower priority runs first.
 const DEFAULT_OPTIONS = { maxAttempts: 25, priority: 0 };
 // An alert is useless after the half hour that these attempts span.

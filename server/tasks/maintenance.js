@@ -1,6 +1,6 @@
 import { addDays, addMinutes } from '@embossa/domain/instants.js';
+import { TASK_LOCK_MINUTES } from '../services/queue.js';
 
-export const TASK_LOCK_MINUTES = 2;
 export const FAILED_TASK_RETENTION_DAYS = 7;
 
 const UNLOCK_TASKS = {

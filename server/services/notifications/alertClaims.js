@@ -3,6 +3,7 @@ import { QueryTypes } from 'sequelize';
 import { defineStatement } from '../../database/statements.js';
 import { runTransaction } from '../../database/transactions.js';
 import { lockUserRows } from '../accounts/users.js';
+import { TASK_LOCK_MINUTES } from '../queue.js';
 
 // A party can repeat "On my way" or a time proposal at will, and must not flood the other's phone.
 const REPEATED_ALERTS_PER_HOUR = 5;
@@ -39,7 +40,9 @@ const LIST_SENDABLE = defineStatement(
 );
 
 const CLAIM_SENDABLE = `
-  UPDATE notifications n SET "alertChannel" = u."alertChannel" FROM ${RECIPIENTS} WHERE ${IS_SENDABLE}
+  UPDATE notifications n SET "alertChannel" = u."alertChannel", "alertClaimedAt" = $now
+  FROM ${RECIPIENTS} WHERE ${IS_SENDABLE}
+    AND coalesce(n."alertClaimedAt", '-infinity') < $now::timestamptz - interval '${TASK_LOCK_MINUTES} minutes'
   RETURNING n.id, n.title, n.body, u."alertChannel", u.phone, u.email`;
 
 const MARK_SENT = defineStatement(
@@ -54,7 +57,8 @@ export const listSendableAlerts = ({ clock, runStatement }, notificationIds) =>
 
 /**
  * Counts the alerts against their recipients' limits, under a lock so that concurrent tasks can't
- * exceed them, and returns those to send. `notifications` must have distinct recipients.
+ * exceed them, and returns those that no other task is sending. `notifications` must have distinct
+ * recipients.
  */
 export const claimAlerts = (context, notifications) =>
   runTransaction(context, async (tx) => {
@@ -70,7 +74,10 @@ export const claimAlerts = (context, notifications) =>
   });
 
 export const releaseAlertClaim = ({ models }, id) =>
-  models.Notification.update({ alertChannel: null }, { where: { id, alertSentAt: null } });
+  models.Notification.update(
+    { alertChannel: null, alertClaimedAt: null },
+    { where: { id, alertSentAt: null } },
+  );
 
 export const markAlertSent = ({ clock, runStatement }, { id, alertChannel }) =>
   runStatement(MARK_SENT, { id, alertChannel, now: clock.now() });

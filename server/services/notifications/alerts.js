@@ -58,4 +58,10 @@ export async function deliverAlerts(context, { notificationIds }) {
     // The queue repeats the batch, which then skips the alerts that were sent.
     throw errors[0];
   }
+  // The run that holds a claim may have been killed, so the queue must repeat this one.
+  if (
+    alerts.length < notifications.length &&
+    (await listOfflineAlerts(context, notificationIds)).length > 0
+  )
+    throw new Error('Another run of this task has claimed some of notificationIds');
 }

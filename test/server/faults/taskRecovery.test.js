@@ -1,9 +1,6 @@
 import { runSql } from '@embossa/dev/server/databases.js';
-import { notifyOperator } from '@embossa/server/services/queue.js';
-import {
-  FAILED_TASK_RETENTION_DAYS,
-  TASK_LOCK_MINUTES,
-} from '@embossa/server/tasks/maintenance.js';
+import { notifyOperator, TASK_LOCK_MINUTES } from '@embossa/server/services/queue.js';
+import { FAILED_TASK_RETENTION_DAYS } from '@embossa/server/tasks/maintenance.js';
 import { createTaskList } from '@embossa/server/tasks/taskList.js';
 import { jest } from '@jest/globals';
 import pg from 'pg';

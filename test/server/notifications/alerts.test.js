@@ -1,3 +1,4 @@
+import { deliverAlerts } from '@embossa/server/services/notifications/alerts.js';
 import { announceJob } from '@embossa/server/services/notifications/announceJob.js';
 import { jest } from '@jest/globals';
 import supertest from 'supertest';
@@ -158,4 +159,17 @@ test.each([
   ['%00', 404],
 ])('an SMS receipt for the unknown id %s gets %i', async (id, status) => {
   expect((await supertest(server.url).get(`/sms-receipts/${id}`)).status).toBe(status);
+});
+
+test('two overlapping runs of one task send one text', async () => {
+  await createOfferedJob(server, { client });
+  const { id } = await server.models.Notification.findOne({ where: { userId: client.id } });
+  const runTask = () => deliverAlerts(server.context, { notificationIds: [id] });
+  const sendText = jest
+    .spyOn(server.sms, 'send')
+    .mockImplementationOnce(() => Promise.allSettled([runTask()]));
+
+  await runTask();
+
+  expect(sendText).toHaveBeenCalledTimes(1);
 });

@@ -1,10 +1,11 @@
 import { once } from 'node:events';
 import http from 'node:http';
 import { text as readText } from 'node:stream/consumers';
-import pRetry from 'p-retry';
 import { SMTPServer } from 'smtp-server';
+import { waitUntil } from '../waitUntil.js';
 
-const RECEIPT_RETRY_OPTIONS = { retries: 5, minTimeout: 500 };
+const retryUntilFulfilled = (run) =>
+  waitUntil(async () => (await Promise.allSettled([run()]))[0].status === 'fulfilled');
 
 /** An HTTP gateway. `getStatus` chooses its answer, and `sendReceipt` follows each accepted request. */
 export async function startSmsGateway() {
@@ -13,10 +14,7 @@ export async function startSmsGateway() {
     const query = Object.fromEntries(new URL(request.url, gateway.url).searchParams);
     const status = request.url.startsWith('/send?') ? await gateway.getStatus(query) : 200;
     if (status < 300) {
-      // A real gateway also gives up on a receipt after its last retry.
-      const receipt = pRetry(() => gateway.sendReceipt(query), RECEIPT_RETRY_OPTIONS).catch(
-        () => {},
-      );
+      const receipt = retryUntilFulfilled(() => gateway.sendReceipt(query));
       gateway.requests.push({ url: request.url, query, receipt });
     }
     response.writeHead(status, { Location: '/login', Connection: 'close' }).end();
